@@ -1,0 +1,4 @@
+import type { Context } from '../../src/context.js'
+import type { DemoAgency } from './agency.js'
+
+export async function seedNotifications(_context: Context, _agency: DemoAgency): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Panel } from '../panel.js'
+
+export const campaignsPanel: Panel = { title: 'Campaigns', actions: [] }

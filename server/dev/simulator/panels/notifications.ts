@@ -1,0 +1,3 @@
+import type { Panel } from '../panel.js'
+
+export const notificationsPanel: Panel = { title: 'Notifications', actions: [] }

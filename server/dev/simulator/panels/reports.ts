@@ -1,0 +1,3 @@
+import type { Panel } from '../panel.js'
+
+export const reportsPanel: Panel = { title: 'Reports', actions: [] }

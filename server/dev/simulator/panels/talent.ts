@@ -1,0 +1,3 @@
+import type { Panel } from '../panel.js'
+
+export const talentPanel: Panel = { title: 'Talent', actions: [] }

@@ -1,0 +1,13 @@
+import { runCommand } from './cli/run-command.js'
+import { readConfig } from './config.js'
+import { systemClock } from './lib/clock.js'
+import { createLogger } from './lib/logger.js'
+import { startServer } from './server.js'
+
+runCommand(async () => {
+  const config = readConfig(process.env)
+  const logger = createLogger(config.LOG_LEVEL)
+  const server = await startServer({ config, logger, clock: systemClock })
+  logger.info({ port: server.port }, 'Server started')
+  for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => runCommand(server.stop))
+})

@@ -1,0 +1,34 @@
+import { z } from 'zod'
+import { defineOwnerRoute, definePinRoute } from '../../http/define-route.js'
+import type { ServerModule } from '../module.js'
+import { bonusLevelOutput, levelTableInput } from './schemas.js'
+import { getBonusLevels, saveBonusLevels } from './service.js'
+
+const levelsOutput = z.object({ levels: z.array(bonusLevelOutput) })
+
+const getLevels = defineOwnerRoute({
+  method: 'get',
+  path: '/bonus-levels',
+  summary: "Get the agency's bonus levels",
+  response: levelsOutput,
+  handle: async (context, { session }) => ({
+    levels: await getBonusLevels(context, session.agencyId),
+  }),
+})
+
+const putLevels = definePinRoute({
+  method: 'put',
+  path: '/bonus-levels',
+  summary: 'Replace the bonus levels, from the next calculation on',
+  body: z.object({ levels: levelTableInput }),
+  response: levelsOutput,
+  handle: async (context, { session, body }) => ({
+    levels: await saveBonusLevels(context, session.agencyId, body.levels),
+  }),
+  describeAudit: () => ({ action: 'levels_saved' }),
+})
+
+export const bonusLevelsModule: ServerModule = {
+  name: 'bonus-levels',
+  routes: [getLevels, putLevels],
+}

@@ -1,0 +1,3 @@
+import type { ServerModule } from '../module.js'
+
+export const recapsModule: ServerModule = { name: 'recaps', routes: [] }

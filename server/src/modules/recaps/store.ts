@@ -1,0 +1,97 @@
+import { and, eq, sql } from 'drizzle-orm'
+import type { Context } from '../../context.js'
+import { bindArray } from '../../db/rows.js'
+import { ApiError, requireRow } from '../../http/errors.js'
+import { MAX_AMOUNT_IDR } from '../../lib/money.js'
+import type { Month } from '../../lib/months.js'
+import { getAgency } from '../agencies/service.js'
+import { getBonusLevels } from '../bonus-levels/service.js'
+import { getDiamondRate } from '../pricing/service.js'
+import { sumTotals, type Earnings, type Performance, type Terms } from './calculation.js'
+import { creatorMonths, recaps, type Recap } from './tables.js'
+
+export type RecapRow = { creatorId: string } & Performance & Earnings
+
+export type NewRecap = Pick<
+  Recap,
+  'agencyId' | 'month' | 'isProvisional' | 'isPaidExternally' | 'coveredDayCount'
+> & {
+  terms: Terms
+  rows: RecapRow[]
+}
+
+function selectRecap(context: Context, agencyId: string, month: Month): Promise<Recap[]> {
+  return context.db
+    .select()
+    .from(recaps)
+    .where(and(eq(recaps.agencyId, agencyId), eq(recaps.month, month)))
+}
+
+export async function findRecap(
+  context: Context,
+  agencyId: string,
+  month: Month,
+): Promise<Recap | undefined> {
+  return (await selectRecap(context, agencyId, month))[0]
+}
+
+export async function getRecap(context: Context, agencyId: string, month: Month): Promise<Recap> {
+  return requireRow(await selectRecap(context, agencyId, month), `recap of ${month}`)
+}
+
+export async function getCurrentTerms(
+  context: Context,
+  agencyId: string,
+  month: Month,
+): Promise<Terms> {
+  return {
+    scaledRate: await getDiamondRate(context, month),
+    commissionBasisPoints: (await getAgency(context, agencyId)).commissionBasisPoints,
+    levels: await getBonusLevels(context, agencyId),
+  }
+}
+
+/** Replaces the month's recap and rows. Call it in a transaction that holds the wallet lock. */
+export async function saveRecap(
+  context: Context,
+  { terms, rows, ...recap }: NewRecap,
+): Promise<void> {
+  const totals = sumTotals(rows)
+  if (totals.royaltyIdr + totals.bonusIdr > MAX_AMOUNT_IDR) {
+    throw new ApiError(422, 'amount_too_large', "The month's royalty and bonuses exceed Rp 10^15.")
+  }
+  const { scaledRate, commissionBasisPoints, levels } = terms
+  const fields = {
+    ...recap,
+    ...totals,
+    scaledRate,
+    commissionBasisPoints,
+    levels,
+    calculatedAt: context.clock.now(),
+  }
+  await context.db
+    .insert(recaps)
+    .values(fields)
+    .onConflictDoUpdate({ target: [recaps.agencyId, recaps.month], set: fields })
+  await context.db
+    .delete(creatorMonths)
+    .where(and(eq(creatorMonths.agencyId, recap.agencyId), eq(creatorMonths.month, recap.month)))
+
+  const bindColumn = (field: keyof RecapRow) =>
+    bindArray(
+      rows.map((row) => row[field]),
+      field === 'creatorId' ? 'uuid' : 'bigint',
+    )
+  await context.db.execute(sql`
+    insert into ${creatorMonths} (
+      agency_id, month, creator_id, diamonds, live_minutes, valid_days, level_reached,
+      royalty_idr, commission_idr, bonus_idr, deduction_idr, net_idr
+    )
+    select ${recap.agencyId}, ${recap.month}, * from unnest(
+      ${bindColumn('creatorId')}, ${bindColumn('diamonds')}, ${bindColumn('liveMinutes')},
+      ${bindColumn('validDays')}, ${bindColumn('levelReached')}, ${bindColumn('royaltyIdr')},
+      ${bindColumn('commissionIdr')}, ${bindColumn('bonusIdr')}, ${bindColumn('deductionIdr')},
+      ${bindColumn('netIdr')}
+    )
+  `)
+}

@@ -1,0 +1,80 @@
+import { eq, sql } from 'drizzle-orm'
+import type { Context } from '../../context.js'
+import { bindArray } from '../../db/rows.js'
+import { ApiError, requireRow } from '../../http/errors.js'
+import { MAX_AMOUNT_IDR, sumAmounts } from '../../lib/money.js'
+import { transactions, wallets, type Transaction } from './tables.js'
+
+// This file alone writes `wallets` and `transactions`.
+
+export type Posting = Pick<Transaction, 'type' | 'amountIdr' | 'refId'> & { label?: string }
+
+export async function openWallet(context: Context, agencyId: string): Promise<void> {
+  await context.db.insert(wallets).values({ agencyId }).onConflictDoNothing()
+}
+
+export async function getBalance(context: Context, agencyId: string): Promise<bigint> {
+  const rows = await context.db.select().from(wallets).where(eq(wallets.agencyId, agencyId))
+  return requireRow(rows, 'agency').balanceIdr
+}
+
+/**
+ * Locks the agency's wallet row until the transaction ends, and returns the balance.
+ * Every operation that moves money or changes what a creator may withdraw takes this lock before
+ * it reads anything that it decides on. An agency's money operations therefore run one at a time.
+ */
+export async function lockWallet(context: Context, agencyId: string): Promise<bigint> {
+  const rows = await context.db
+    .select()
+    .from(wallets)
+    .where(eq(wallets.agencyId, agencyId))
+    .for('update')
+  return requireRow(rows, 'agency').balanceIdr
+}
+
+async function changeBalance(context: Context, agencyId: string, changeIdr: bigint): Promise<void> {
+  const balanceIdr = await lockWallet(context, agencyId)
+  const newBalanceIdr = balanceIdr + changeIdr
+  if (newBalanceIdr < 0n) {
+    throw new ApiError(409, 'insufficient_balance', 'The balance does not cover this amount.', {
+      balanceIdr,
+      shortfallIdr: -newBalanceIdr,
+    })
+  }
+  if (newBalanceIdr > MAX_AMOUNT_IDR)
+    throw new ApiError(422, 'amount_too_large', 'The balance would exceed Rp 10^15.')
+  await context.db
+    .update(wallets)
+    .set({ balanceIdr: newBalanceIdr })
+    .where(eq(wallets.agencyId, agencyId))
+}
+
+/** Posts all of `postings` as successful transactions, or refuses. Call it in a transaction. */
+export async function postTransactions(
+  context: Context,
+  agencyId: string,
+  postings: Posting[],
+): Promise<void> {
+  await changeBalance(context, agencyId, sumAmounts(postings.map((posting) => posting.amountIdr)))
+  await context.db.execute(sql`
+    insert into ${transactions} (agency_id, status, created_at, type, amount_idr, ref_id, label)
+    select ${agencyId}, 'success', ${context.clock.now()}, * from unnest(
+      ${bindArray(
+        postings.map((posting) => posting.type),
+        'text',
+      )},
+      ${bindArray(
+        postings.map((posting) => posting.amountIdr),
+        'bigint',
+      )},
+      ${bindArray(
+        postings.map((posting) => posting.refId),
+        'uuid',
+      )},
+      ${bindArray(
+        postings.map((posting) => posting.label ?? null),
+        'text',
+      )}
+    )
+  `)
+}

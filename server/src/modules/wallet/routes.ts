@@ -1,0 +1,3 @@
+import type { ServerModule } from '../module.js'
+
+export const walletModule: ServerModule = { name: 'wallet', routes: [] }
