@@ -1,0 +1,5 @@
+type Props = { month: string }
+
+export function RecapExportButton(_props: Props) {
+  return null
+}

@@ -1,0 +1,5 @@
+type Props = { creatorId: string }
+
+export function CreatorInsights(_props: Props) {
+  return null
+}

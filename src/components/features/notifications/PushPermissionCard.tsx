@@ -1,0 +1,3 @@
+export function PushPermissionCard() {
+  return null
+}

@@ -1,0 +1,5 @@
+type Props = { month: string }
+
+export function CashFlowSummary(_props: Props) {
+  return null
+}

@@ -1,0 +1,5 @@
+type Props = { creatorId: string }
+
+export function CreatorWithdrawals(_props: Props) {
+  return null
+}

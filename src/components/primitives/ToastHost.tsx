@@ -1,0 +1,52 @@
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig } from 'react-native-toast-message'
+import type { ToastOptions } from '@/lib/toast'
+import { Icon, type IconName } from './Icon'
+import { Pressable } from './Pressable'
+import { Text } from './Text'
+
+const ICONS: Record<ToastOptions['tone'], IconName> = {
+  success: 'check-circle',
+  error: 'alert-circle',
+  info: 'info',
+}
+
+function ToastMessage({ tone, message, action }: ToastOptions) {
+  const color = tone === 'error' ? 'onAccent' : 'inverseText'
+  return (
+    <View
+      className={`mx-4 min-h-12 flex-row items-center gap-3 self-stretch rounded px-4 ${tone === 'error' ? 'bg-accent' : 'bg-inverseSurface'}`}
+    >
+      <Icon name={ICONS[tone]} color={color} />
+      <Text color={color} className="flex-1 py-3">
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          label={action.label}
+          className="min-h-touch min-w-touch justify-center"
+          onPress={() => {
+            Toast.hide()
+            action.onPress()
+          }}
+        >
+          <Text variant="total" color={color} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  )
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} />,
+}
+
+/** Toasts appear above a screen's footer, clear of its header and its main button. */
+export function ToastHost() {
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 96} />
+  )
+}

@@ -1,0 +1,3 @@
+import type { homeTexts as english } from '@/locales/en/home'
+
+export const homeTexts: typeof english = { errors: {} }

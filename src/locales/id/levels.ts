@@ -1,0 +1,3 @@
+import type { levelsTexts as english } from '@/locales/en/levels'
+
+export const levelsTexts: typeof english = { errors: {} }

@@ -1,0 +1,3 @@
+import type { withdrawalsTexts as english } from '@/locales/en/withdrawals'
+
+export const withdrawalsTexts: typeof english = { errors: {} }

@@ -1,0 +1,34 @@
+import { accountRoutes, type AccountParams } from './account'
+import { campaignsRoutes, type CampaignsParams } from './campaigns'
+import { eventsRoutes, type EventsParams } from './events'
+import { insightsRoutes, type InsightsParams } from './insights'
+import { promotionsRoutes, type PromotionsParams } from './promotions'
+import { recapsRoutes, type RecapsParams } from './recaps'
+import { recruitingRoutes, type RecruitingParams } from './recruiting'
+import { reportsRoutes, type ReportsParams } from './reports'
+import { walletRoutes, type WalletParams } from './wallet'
+import { withdrawalsRoutes, type WithdrawalsParams } from './withdrawals'
+
+export type RouteParams = AccountParams &
+  CampaignsParams &
+  EventsParams &
+  InsightsParams &
+  PromotionsParams &
+  RecapsParams &
+  RecruitingParams &
+  ReportsParams &
+  WalletParams &
+  WithdrawalsParams
+
+export const routes = [
+  ...accountRoutes,
+  ...campaignsRoutes,
+  ...eventsRoutes,
+  ...insightsRoutes,
+  ...promotionsRoutes,
+  ...recapsRoutes,
+  ...recruitingRoutes,
+  ...reportsRoutes,
+  ...walletRoutes,
+  ...withdrawalsRoutes,
+]

@@ -1,0 +1,3 @@
+export type ImageService = object
+
+export const deviceImageService: ImageService = {}

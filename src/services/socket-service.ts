@@ -1,0 +1,3 @@
+export type SocketService = object
+
+export const deviceSocketService: SocketService = {}
