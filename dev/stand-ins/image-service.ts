@@ -1,0 +1,3 @@
+import type { ImageService } from '@/services/image-service'
+
+export const previewImageService: ImageService = {}

@@ -1,0 +1,6 @@
+const config = require('../tailwind.config')
+
+module.exports = {
+  ...config,
+  content: [...config.content, `${__dirname}/{galleries,stand-ins}/**/*.tsx`],
+}

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test'
+import type { AppDriver } from './app-driver'
+import type { Account, Backend } from './backend'
+import { expect, test } from './fixtures'
+
+export async function saveScreenshot(page: Page, name: string): Promise<void> {
+  await page.waitForLoadState('networkidle')
+  await page.waitForTimeout(500)
+  await page.screenshot({ path: `screenshots/${name}.png` })
+}
+
+type GetPath = (backend: Backend, demoOwner: Account) => Promise<string>
+
+type Options = {
+  /** Unset for a screen that a new agency can open, which is then captured as `empty`. */
+  hasNoEmptyState?: boolean
+}
+
+async function captureLoading(
+  app: AppDriver,
+  backend: Backend,
+  account: Account,
+  path: string,
+  name: string,
+): Promise<void> {
+  await app.page.route(`${backend.addresses.apiUrl}/**`, () => {})
+  await app.openAs(account, path)
+  await expect(app.page.getByRole('heading').first()).toBeVisible()
+  await app.page.screenshot({ path: `screenshots/${name}-loading.png` })
+  await app.page.unrouteAll({ behavior: 'ignoreErrors' })
+}
+
+/**
+ * Captures the screen at `path` as `<name>-<state>.png` in these states: full, offline, dark,
+ * indonesian-320, empty, error and loading.
+ */
+export function captureScreen(
+  name: string,
+  pathOrGetter: string | GetPath,
+  { hasNoEmptyState }: Options = {},
+): void {
+  test(name, async ({ app, page, backend, demoOwner }) => {
+    test.slow()
+    const path =
+      typeof pathOrGetter === 'string' ? pathOrGetter : await pathOrGetter(backend, demoOwner)
+    const captureState = async (
+      state: string,
+      account: Account,
+      preferences?: object,
+    ): Promise<void> => {
+      await app.openAs(account, path, preferences)
+      await saveScreenshot(page, `${name}-${state}`)
+    }
+
+    await captureState('full', demoOwner)
+    await page.waitForTimeout(1000)
+    await app.cutConnection()
+    await page.reload()
+    await saveScreenshot(page, `${name}-offline`)
+    await app.restoreConnection()
+
+    await captureState('dark', demoOwner, { theme: 'dark' })
+    await page.setViewportSize({ width: 320, height: 844 })
+    await captureState('indonesian-320', demoOwner, { language: 'id' })
+    await page.setViewportSize({ width: 390, height: 844 })
+    if (!hasNoEmptyState) await captureState('empty', await backend.createAgency())
+
+    await backend.runSimulatorAction('set-fault', { kind: '500' })
+    await captureState('error', demoOwner)
+    await captureLoading(app, backend, demoOwner, path, name)
+  })
+}

@@ -1,0 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { configure } from '@testing-library/react-native'
+import fc from 'fast-check'
+import '@/locales/i18n'
+
+fc.configureGlobal({ seed: 20270110 })
+configure({ asyncUtilTimeout: 10_000 })
+
+beforeEach(() => AsyncStorage.clear())

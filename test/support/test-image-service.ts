@@ -1,0 +1,5 @@
+import type { ImageService } from '@/services/image-service'
+
+export function createTestImageService(): ImageService {
+  return {}
+}

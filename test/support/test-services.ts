@@ -1,0 +1,19 @@
+import type { Services } from '@/services/services'
+import { previewTokenStore } from '../../dev/stand-ins/token-store'
+import { createTestBrowserService } from './test-browser-service'
+import { createTestImageService } from './test-image-service'
+import { createTestPushService, createTestSocketService } from './test-live-services'
+
+export function createTestServices(): Services {
+  return {
+    apiUrl: 'https://sanggar.test',
+    tokenStore: previewTokenStore,
+    reportPicker: { pickReport: jest.fn() },
+    share: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    browser: createTestBrowserService(),
+    images: createTestImageService(),
+    push: createTestPushService(),
+    socket: createTestSocketService(),
+    DateTimePicker: () => null,
+  }
+}
