@@ -1,3 +1,8 @@
 import type { ServerModule } from '../module.js'
+import { remindMissingReportsJob } from './reminder.js'
 
-export const reportsModule: ServerModule = { name: 'reports', routes: [] }
+export const reportsModule: ServerModule = {
+  name: 'reports',
+  routes: [],
+  jobs: [remindMissingReportsJob],
+}

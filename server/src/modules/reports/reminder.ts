@@ -1,0 +1,36 @@
+import type { Context } from '../../context.js'
+import { defineJob } from '../../jobs/job.js'
+import { getDayOfMonth, getMonth, shiftMonth, type Month } from '../../lib/months.js'
+import { agencies } from '../agencies/tables.js'
+import { findRecap } from '../recaps/store.js'
+import { notifyReportMissing } from './notifications.js'
+
+const FIRST_REMINDER_DAY = 6
+
+/** Returns last month from the 6th in `timeZone` until that month has a full report. */
+export async function findMissingReportMonth(
+  context: Context,
+  agencyId: string,
+  timeZone: string,
+): Promise<Month | null> {
+  const now = context.clock.now()
+  if (getDayOfMonth(now, timeZone) < FIRST_REMINDER_DAY) return null
+  const lastMonth = shiftMonth(getMonth(now, timeZone), -1)
+  const recap = await findRecap(context, agencyId, lastMonth)
+  return recap && !recap.isProvisional ? null : lastMonth
+}
+
+export const remindMissingReportsJob = defineJob({
+  name: 'remind_missing_reports',
+  // 08:00 to 20:00 in Jakarta. Later runs make up for one that a stopped server missed.
+  cron: '0 1-13/4 * * *',
+  async run(context) {
+    const rows = await context.db
+      .select({ id: agencies.id, timeZone: agencies.timeZone })
+      .from(agencies)
+    for (const agency of rows) {
+      const month = await findMissingReportMonth(context, agency.id, agency.timeZone)
+      if (month) await notifyReportMissing(context, agency.id, month)
+    }
+  },
+})
