@@ -1,1 +1,34 @@
-export const homeTexts = { errors: {} }
+export const homeTexts = {
+  notifications: 'Notifications',
+  unreadNotifications: 'Notifications, {{count}} unread',
+  income: 'Income',
+  diamonds: 'Diamonds',
+  liveHours: 'Live hours',
+  creators: 'Creators',
+  versus: 'vs {{month}}',
+  joined: '{{count, integer}} joined in {{month}}',
+  reminder: "Import last month's report.",
+  import: 'Import',
+  chart: {
+    royaltyIdr: 'Royalty',
+    diamonds: 'Diamonds',
+    liveMinutes: 'Hours',
+    noReport: 'No report',
+  },
+  firstRun: {
+    title: 'See how your agency is doing',
+    description: 'Pick the monthly CSV or XLSX file. Royalties and bonuses are worked out for you.',
+    action: 'Import your first report',
+  },
+  needsYou: {
+    title: 'Needs you',
+    withdrawals_one: '1 withdrawal waiting',
+    withdrawals_other: '{{count, integer}} withdrawals waiting',
+    oldest: 'Oldest {{time}}',
+    submissions_one: '1 submission to review',
+    submissions_other: '{{count, integer}} submissions to review',
+    submissionsDescription: 'From your campaigns',
+    levels: 'Set your bonus levels',
+    levelsDescription: 'Without them, a recap has no bonuses',
+  },
+}
