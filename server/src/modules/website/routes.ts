@@ -1,3 +1,4 @@
+import { getPageAsset } from '../../http/pages/assets.js'
 import type { ServerModule } from '../module.js'
 
-export const websiteModule: ServerModule = { name: 'website', routes: [] }
+export const websiteModule: ServerModule = { name: 'website', routes: [getPageAsset] }
