@@ -1,4 +1,5 @@
-import { boolean, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { idColumn, instantColumn } from '../../db/columns.js'
 import { agencyIdColumn } from '../agencies/tables.js'
 
@@ -12,6 +13,10 @@ export const creators = pgTable(
     /** Lower case, without a leading `@`. */
     handle: text().notNull(),
     displayName: text().notNull(),
+    /** Orders lists without regard to case. It is truncated so that it always fits in a cursor. */
+    sortName: text()
+      .notNull()
+      .generatedAlwaysAs(sql`btrim(left(lower(display_name), 40))`),
     /** The 15 to 20 digit "Creator ID" of report files. */
     externalId: text(),
     status: text({ enum: CREATOR_STATUSES }).notNull().default('active'),
@@ -23,6 +28,13 @@ export const creators = pgTable(
   (table) => [
     unique('creators_handle_unique').on(table.agencyId, table.handle),
     unique('creators_external_id_unique').on(table.agencyId, table.externalId),
+    index('creators_name_index').on(table.agencyId, table.sortName, table.id),
+    index('creators_status_index').on(table.agencyId, table.status, table.ugcEnabled),
+    index('creators_search_index').using(
+      'gin',
+      table.handle.op('gin_trgm_ops'),
+      table.displayName.op('gin_trgm_ops'),
+    ),
   ],
 )
 

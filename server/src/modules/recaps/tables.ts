@@ -55,6 +55,18 @@ export const creatorMonths = pgTable(
       table.netIdr,
       table.creatorId,
     ),
+    index('creator_months_diamonds_index').on(
+      table.agencyId,
+      table.month,
+      table.diamonds,
+      table.creatorId,
+    ),
+    index('creator_months_live_minutes_index').on(
+      table.agencyId,
+      table.month,
+      table.liveMinutes,
+      table.creatorId,
+    ),
   ],
 )
 
