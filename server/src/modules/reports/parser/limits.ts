@@ -1,0 +1,18 @@
+export const MAX_FILE_BYTES = 20 * 2 ** 20
+export const MAX_UNPACKED_BYTES = 160 * 2 ** 20
+export const MAX_ARCHIVE_ENTRY_COUNT = 1_000
+export const MAX_ROW_COUNT = 50_000
+export const MAX_COLUMN_COUNT = 200
+/** How many non-blank rows at the top of a sheet are searched for the header row. */
+export const HEADER_SEARCH_ROW_COUNT = 50
+/** The row limit before title, header and total rows are told apart from data rows. */
+export const MAX_SHEET_ROW_COUNT = MAX_ROW_COUNT + 2 * HEADER_SEARCH_ROW_COUNT
+/** The largest diamond, minute or day count: PostgreSQL's `integer`. */
+export const MAX_CELL_VALUE = 2 ** 31 - 1
+/** Longer headers, samples and display names are truncated. */
+export const MAX_TEXT_LENGTH = 80
+
+export const PARSE_TIMEOUT_MS = 90_000
+export const MAX_WORKER_HEAP_MEGABYTES = 768
+export const MAX_WORKER_COUNT = 2
+export const MAX_QUEUED_PARSE_COUNT = 32
