@@ -1,3 +1,65 @@
 import type { recapsTexts as english } from '@/locales/en/recaps'
 
-export const recapsTexts: typeof english = { errors: {} }
+export const recapsTexts: typeof english = {
+  month: {
+    label: 'Bulan',
+    previous: 'Bulan sebelumnya',
+    next: 'Bulan berikutnya',
+    noReport: 'Belum ada laporan',
+  },
+  paidExternally: 'Sudah dibayar',
+  provisionalNotice_one:
+    'Sementara, baru {{count}} hari. Belum bisa ditarik sampai laporan lengkap diimpor.',
+  provisionalNotice_other:
+    'Sementara, baru {{count}} hari. Belum bisa ditarik sampai laporan lengkap diimpor.',
+  paidExternallyNotice: 'Sudah dibayar di luar Sanggar, jadi tidak bisa ditarik di sini.',
+  empty: {
+    title: 'Belum ada laporan {{month, month}}',
+    description: 'Impor berkas CSV atau XLSX, lalu royalti dan bonus dihitung otomatis.',
+  },
+  agencyCommission: 'Komisi agensi',
+  commissionShare: '{{percent}}% dari royalti',
+  royalty: 'Royalti',
+  bonuses: 'Bonus',
+  deductions: 'Potongan',
+  netToCreators: 'Bersih kreator',
+  terms: 'Rp {{rate}} per berlian · {{percent}}%',
+  bonusLevels: 'Level bonus',
+  payBonuses: 'Bayar bonus',
+  creatorCount_one: '{{count, integer}} kreator',
+  creatorCount_other: '{{count, integer}} kreator',
+  search: 'Cari',
+  sort: { label: 'Urutkan', net: 'Bersih', diamonds: 'Berlian', hours: 'Jam', name: 'Nama' },
+  row: {
+    diamonds: '{{diamonds, integer}} berlian',
+    hours: '{{hours}} jam',
+    commission: 'komisi {{amount}}',
+  },
+  level: 'Level {{level}}',
+  bonus: {
+    title: 'Rincian bonus',
+    netOfMonth: 'Bersih · {{month, month}}',
+    noLevel: 'Tanpa level',
+    diamonds: 'Berlian',
+    liveMinutes: 'Jam',
+    validDays: 'Hari valid',
+    royalty: 'Royalti · {{diamonds, integer}} × Rp {{rate}}',
+    commission: 'Komisi · {{percent}}%',
+    levelBonus: 'Bonus level {{level}}',
+    noBonus: 'Bonus · belum mencapai level',
+    net: 'Bersih',
+    openProfile: 'Profil dan riwayat',
+  },
+  progress: {
+    title: 'Menuju level {{level}} · {{bonusIdr, rupiah}}',
+    reached: 'Tercapai',
+    remaining: '{{amount}} lagi',
+    missing: 'Kurang {{amount}}',
+    hours: '{{hours}} jam',
+    minutes: '{{minutes}} mnt',
+    topLevel: 'Level tertinggi tercapai.',
+    noLevels: 'Bulan ini dihitung tanpa level bonus.',
+    setUpLevels: 'Atur',
+  },
+  errors: {},
+}

@@ -55,7 +55,7 @@ export const recapOutput = z.object({
   totals: totalsOutput,
 })
 
-export const recapPageOutput = createPageSchema(recapOutput.omit({ terms: true })).extend({
+export const recapPageOutput = createPageSchema(recapOutput).extend({
   displayedMonth: monthSchema
     .nullable()
     .describe('The current month if it has a recap, else the latest'),
