@@ -16,6 +16,7 @@ const previewStandIns: Partial<Services> = {
   share: previewShareService,
   browser: previewBrowserService,
   images: previewImageService,
+  appSwitcher: { hideContent: async () => {} },
   DateTimePicker: PreviewDateTimePicker,
 }
 

@@ -22,8 +22,10 @@ export function App({ services }: Props) {
   }, [services])
 
   useEffect(() => {
-    if (isReady) SplashScreen.hide()
-  }, [isReady])
+    if (!isReady) return
+    SplashScreen.hide()
+    void services.appSwitcher.hideContent()
+  }, [isReady, services])
 
   if (!isReady) return null
   return (

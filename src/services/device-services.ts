@@ -1,3 +1,4 @@
+import { deviceAppSwitcher } from './app-switcher'
 import { deviceBrowserService } from './browser-service'
 import { DeviceDateTimePicker } from './date-time-picker'
 import { deviceImageService } from './image-service'
@@ -18,6 +19,7 @@ export function createDeviceServices(apiUrl: string): Services {
     images: deviceImageService,
     push: devicePushService,
     socket: deviceSocketService,
+    appSwitcher: deviceAppSwitcher,
     DateTimePicker: DeviceDateTimePicker,
   }
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react'
+import type { AppSwitcher } from './app-switcher'
 import type { BrowserService } from './browser-service'
 import type { DateTimePickerProps } from './date-time-picker'
 import type { ImageService } from './image-service'
@@ -18,6 +19,7 @@ export type Services = {
   images: ImageService
   push: PushService
   socket: SocketService
+  appSwitcher: AppSwitcher
   DateTimePicker: ComponentType<DateTimePickerProps>
 }
 

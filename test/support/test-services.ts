@@ -14,6 +14,7 @@ export function createTestServices(): Services {
     images: createTestImageService(),
     push: createTestPushService(),
     socket: createTestSocketService(),
+    appSwitcher: { hideContent: jest.fn(async () => {}) },
     DateTimePicker: () => null,
   }
 }
