@@ -11,11 +11,17 @@ import { sendRequest } from '@/api/http'
 import { createQueryOptions } from '@/api/query-client'
 import type { ApiRequest } from '@/api/request'
 import type { Page } from '@/api/types'
+import { useIsOffline } from '@/stores/connectivity'
 
 type Options = {
   enabled?: boolean
   /** Shows the previous request's data while this one loads, as for a search. */
   keepsPreviousData?: boolean
+}
+
+/** Offline, the new request would never load, and the previous data would pass for its result. */
+function usePlaceholder(keepsPreviousData = false): typeof keepPreviousData | undefined {
+  return !useIsOffline() && keepsPreviousData ? keepPreviousData : undefined
 }
 
 /** Reads `request` through the cache. Only the visible screen refetches. */
@@ -32,7 +38,7 @@ export function useApiQuery<Result>(
     ...createQueryOptions(request),
     ...options,
     subscribed: useIsFocused(),
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    placeholderData: usePlaceholder(keepsPreviousData),
   })
 }
 
@@ -55,6 +61,6 @@ export function useApiList<Item>(
     select: flattenPages<Item>,
     enabled,
     subscribed: useIsFocused(),
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    placeholderData: usePlaceholder(keepsPreviousData),
   })
 }

@@ -6,4 +6,8 @@ import '@/locales/i18n'
 fc.configureGlobal({ seed: 20270110 })
 configure({ asyncUtilTimeout: 10_000 })
 
-beforeEach(() => AsyncStorage.clear())
+beforeEach(async () => {
+  // Tests run the whole app, whose queries and timers update it outside `act`, as on a phone.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
+  await AsyncStorage.clear()
+})

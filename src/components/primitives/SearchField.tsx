@@ -10,9 +10,10 @@ type Props = {
   label: string
   /** Called once typing pauses. Pass a stable function, such as a state setter. */
   onSearch: (search: string) => void
+  autoFocus?: boolean
 }
 
-export function SearchField({ label, onSearch }: Props) {
+export function SearchField({ label, onSearch, autoFocus }: Props) {
   const { t } = useTranslation()
   const [text, setText] = useState('')
 
@@ -28,6 +29,7 @@ export function SearchField({ label, onSearch }: Props) {
       value={text}
       onChangeText={setText}
       maxLength={100}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

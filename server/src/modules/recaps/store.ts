@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { and, eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { bindArray } from '../../db/rows.js'
@@ -67,6 +68,7 @@ export async function saveRecap(
     scaledRate,
     commissionBasisPoints,
     levels,
+    calculationId: randomUUID(),
     calculatedAt: context.clock.now(),
   }
   await context.db

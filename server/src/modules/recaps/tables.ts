@@ -29,6 +29,8 @@ export const recaps = pgTable(
     coveredDayCount: integer().notNull(),
     creatorCount: integer().notNull(),
     ...createFigureColumns(),
+    /** Changes whenever the month's rows are replaced. */
+    calculationId: uuid().notNull().defaultRandom(),
     calculatedAt: instantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.agencyId, table.month] })],

@@ -1,0 +1,1 @@
+ALTER TABLE "recaps" ADD COLUMN "calculation_id" uuid DEFAULT gen_random_uuid() NOT NULL;
