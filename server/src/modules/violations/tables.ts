@@ -24,6 +24,9 @@ export const violations = pgTable(
   },
   (table) => [
     index().on(table.agencyId, table.createdAt, table.id),
+    index().on(table.agencyId, table.category, table.createdAt, table.id),
     index().on(table.creatorId, table.month),
   ],
 )
+
+export type Violation = typeof violations.$inferSelect

@@ -18,14 +18,23 @@ export const withdrawals = pgTable(
     /** The month whose bonus this pays. Null for a creator's own request. */
     bonusMonth: text(),
     status: text({ enum: WITHDRAWAL_STATUSES }).notNull(),
+    /** Why the owner rejected it, or why the platform's transfer failed. */
     reason: text(),
     requestedAt: instantColumn().notNull(),
     decidedAt: instantColumn(),
+    /** When the platform reported the transfer as paid or failed. */
+    completedAt: instantColumn(),
   },
   (table) => [
     check('withdrawals_amount_positive', sql`${table.amountIdr} > 0`),
     index().on(table.agencyId, table.status, table.requestedAt, table.id),
-    index().on(table.creatorId),
+    index('withdrawals_approved_index')
+      .on(table.agencyId, table.decidedAt, table.id)
+      .where(sql`${table.status} in ('approved', 'paid', 'failed')`),
+    index('withdrawals_rejected_index')
+      .on(table.agencyId, table.decidedAt, table.id)
+      .where(sql`${table.status} = 'rejected'`),
+    index().on(table.creatorId, table.requestedAt, table.id),
   ],
 )
 
