@@ -1,8 +1,10 @@
 import { z } from 'zod'
 import { defineOwnerRoute, definePinRoute } from '../../http/define-route.js'
+import { monthSchema } from '../../http/schemas.js'
 import type { ServerModule } from '../module.js'
-import { bonusLevelOutput, levelTableInput } from './schemas.js'
+import { bonusLevelOutput, levelTableInput, simulationOutput } from './schemas.js'
 import { getBonusLevels, saveBonusLevels } from './service.js'
+import { simulateLevels } from './simulation.js'
 
 const levelsOutput = z.object({ levels: z.array(bonusLevelOutput) })
 
@@ -28,7 +30,17 @@ const putLevels = definePinRoute({
   describeAudit: () => ({ action: 'levels_saved' }),
 })
 
+const postSimulation = defineOwnerRoute({
+  method: 'post',
+  path: '/bonus-levels/simulation',
+  summary: 'Compare what a draft table and the saved table cost on one month',
+  body: z.object({ levels: levelTableInput, month: monthSchema.optional() }),
+  response: simulationOutput,
+  handle: (context, { session, body }) =>
+    simulateLevels(context, session.agencyId, body.levels, body.month),
+})
+
 export const bonusLevelsModule: ServerModule = {
   name: 'bonus-levels',
-  routes: [getLevels, putLevels],
+  routes: [getLevels, putLevels, postSimulation],
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { amountInput, amountOutput } from '../../http/schemas.js'
+import { amountInput, amountOutput, monthSchema } from '../../http/schemas.js'
 
 const MAX_LEVEL_COUNT = 30
 
@@ -22,3 +22,27 @@ export const levelTableInput = z
   )
 
 export const bonusLevelOutput = z.object({ ...thresholdFields, bonusIdr: amountOutput })
+
+const tableCostOutput = z.object({
+  bonusIdr: amountOutput,
+  deductionIdr: amountOutput,
+  /** The bonuses less the deductions. */
+  costIdr: amountOutput,
+  levels: z.array(z.object({ level: z.int(), creatorCount: z.int() })),
+})
+
+export const simulationOutput = z.object({
+  /** The months that can be simulated, newest first. */
+  months: z.array(monthSchema),
+  comparison: z
+    .object({
+      month: monthSchema,
+      isProvisional: z.boolean(),
+      creatorCount: z.int(),
+      gainingCreatorCount: z.int(),
+      losingCreatorCount: z.int(),
+      current: tableCostOutput,
+      draft: tableCostOutput,
+    })
+    .nullable(),
+})
