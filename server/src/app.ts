@@ -5,6 +5,7 @@ import type { Context } from './context.js'
 import { createErrorHandler } from './http/error-handler.js'
 import { ApiError } from './http/errors.js'
 import { routes } from './modules/index.js'
+import { measureRequest } from './modules/operations/metrics.js'
 
 /** `middleware` runs before every route. */
 export function createApp(context: Context, middleware: RequestHandler[] = []): Express {
@@ -20,6 +21,7 @@ export function createApp(context: Context, middleware: RequestHandler[] = []): 
         res: (response: express.Response) => ({ status: response.statusCode }),
       },
     }),
+    measureRequest,
     helmet(),
     ...middleware,
     express.json({ limit: '256kb' }),

@@ -1,3 +1,4 @@
+import { collectDefaultMetrics } from 'prom-client'
 import { runCommand } from './cli/run-command.js'
 import { readConfig } from './config.js'
 import { systemClock } from './lib/clock.js'
@@ -7,6 +8,7 @@ import { startServer } from './server.js'
 runCommand(async () => {
   const config = readConfig(process.env)
   const logger = createLogger(config.LOG_LEVEL)
+  collectDefaultMetrics()
   const server = await startServer({ config, logger, clock: systemClock })
   logger.info({ port: server.port }, 'Server started')
   for (const signal of ['SIGTERM', 'SIGINT']) process.once(signal, () => runCommand(server.stop))

@@ -96,13 +96,14 @@ export function definePinRoute<
     guard: 'pin',
     async serve(context, request, response) {
       const session = await requireSession(context, request)
-      const input = parseInput<Params, undefined, Body>(definition, request)
+      const readInput = () => parseInput<Params, undefined, Body>(definition, request)
       const performAction = async (context: Context): Promise<unknown> => {
+        const input = readInput()
         const output = await definition.handle(context, { ...input, session })
         await recordAuditEntry(context, session, definition.describeAudit(output, input))
         return definition.response.parse(output)
       }
-      if (definition.requiresPin && !definition.requiresPin(input.body)) {
+      if (definition.requiresPin && !definition.requiresPin(readInput().body)) {
         response.json(await runInTransaction(context, performAction))
         return
       }

@@ -9,10 +9,10 @@ import { campaignsModule } from './campaigns/routes.js'
 import { creatorsModule } from './creators/routes.js'
 import { eventsModule } from './events/routes.js'
 import { exportsModule } from './exports/routes.js'
-import { healthModule } from './health/routes.js'
 import { homeModule } from './home/routes.js'
 import { insightsModule } from './insights/routes.js'
 import { notificationsModule } from './notifications/routes.js'
+import { operationsModule } from './operations/routes.js'
 import { pinModule } from './pin/routes.js'
 import { pricingModule } from './pricing/routes.js'
 import { promotionsModule } from './promotions/routes.js'
@@ -26,7 +26,7 @@ import { websiteModule } from './website/routes.js'
 import { withdrawalsModule } from './withdrawals/routes.js'
 
 export const modules = [
-  healthModule,
+  operationsModule,
   agenciesModule,
   authModule,
   pinModule,
