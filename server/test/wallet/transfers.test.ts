@@ -1,16 +1,18 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, it } from 'vitest'
+import { runContended } from '../support/lock-contention.js'
 import { createTestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
 
 const server = useTestServer()
 
 describe('a settlement', () => {
-  it('is credited once when it is sent 20 times concurrently', async () => {
+  it('is credited once and acknowledged each time when it is sent concurrently', async () => {
     const agency = await createTestAgency(server)
     const path = `/platform/settlements/${randomUUID()}`
     const body = { agencyId: agency.id, amountIdr: 5_000_000 }
-    await Promise.all(Array.from({ length: 20 }, () => server.platform.put(path, body).expect(200)))
+    const sendSettlement = () => server.platform.put(path, body).expect(200)
+    await runContended(server, agency.id, [sendSettlement, sendSettlement, sendSettlement])
     await agency.get('/wallet').expect(200, { balanceIdr: 5_000_000, owedIdr: 0 })
   })
 

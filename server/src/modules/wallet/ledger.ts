@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { bindArray } from '../../db/rows.js'
 import { ApiError, requireRow } from '../../http/errors.js'
@@ -77,4 +77,43 @@ export async function postTransactions(
       )}
     )
   `)
+}
+
+/** Records a top-up that does not count towards the balance yet. Its `id` is also its `refId`. */
+export async function postPendingTopup(
+  context: Context,
+  agencyId: string,
+  id: string,
+  amountIdr: bigint,
+): Promise<void> {
+  await context.db.insert(transactions).values({
+    id,
+    agencyId,
+    type: 'topup',
+    status: 'pending',
+    amountIdr,
+    refId: id,
+    createdAt: context.clock.now(),
+  })
+}
+
+/** Sets a top-up's status and credits it on success, which is final. Call it in a transaction. */
+export async function settleTopup(
+  context: Context,
+  id: string,
+  status: 'success' | 'failed',
+): Promise<void> {
+  const [changed] = await context.db
+    .update(transactions)
+    .set({ status })
+    .where(
+      and(
+        eq(transactions.id, id),
+        eq(transactions.type, 'topup'),
+        ne(transactions.status, 'success'),
+      ),
+    )
+    .returning()
+  if (changed?.status === 'success')
+    await changeBalance(context, changed.agencyId, changed.amountIdr)
 }

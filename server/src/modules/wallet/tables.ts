@@ -49,6 +49,10 @@ export const transactions = pgTable(
   (table) => [
     unique().on(table.type, table.refId),
     index().on(table.agencyId, table.createdAt, table.sequence),
+    index().on(table.agencyId, table.type, table.createdAt, table.sequence),
+    index('transactions_unsuccessful_index')
+      .on(table.agencyId, table.createdAt, table.sequence)
+      .where(sql`${table.status} <> 'success'`),
   ],
 )
 
