@@ -1,0 +1,137 @@
+import sharp from 'sharp'
+import { describe, expect, it, onTestFinished } from 'vitest'
+import { composeBanner } from '../../src/modules/promotions/banner-composition.js'
+import { GENERATION_LIMIT } from '../../src/modules/promotions/banner-generation.js'
+import { createTestAgency } from '../support/test-agency.js'
+import { useTestServer } from '../support/test-server.js'
+import { createImage, createPromotionBody, uploadImage } from './support.js'
+
+const server = useTestServer()
+
+async function downloadImage(url: string): Promise<Buffer> {
+  return Buffer.from(await (await fetch(url)).arrayBuffer())
+}
+
+describe('an upload', () => {
+  it('is rotated, cropped to 1200x400 and stripped of its metadata', async () => {
+    const content = await createImage(900, 2000).withMetadata({ orientation: 6 }).jpeg().toBuffer()
+    const { body } = await uploadImage(await createTestAgency(server), content).expect(200)
+    const { format, width, height, exif } = await sharp(
+      await downloadImage(body.imageUrl),
+    ).metadata()
+    expect({ format, width, height, exif }).toEqual({ format: 'jpeg', width: 1200, height: 400 })
+  })
+
+  it.each([
+    ['1199 pixels wide', 'image_too_small', () => createImage(1199, 400).png().toBuffer()],
+    ['399 pixels high', 'image_too_small', () => createImage(1200, 399).webp().toBuffer()],
+    ['26 megapixels', 'image_too_many_pixels', () => createImage(6500, 4000).png().toBuffer()],
+    ['over 1 MB', 'file_too_large', async () => Buffer.alloc(2 ** 20 + 1)],
+    ['an SVG', 'image_unreadable', async () => Buffer.from('<svg width="1200" height="400"/>')],
+    [
+      'truncated',
+      'image_unreadable',
+      async () => (await createImage(1200, 400).jpeg().toBuffer()).subarray(0, 1000),
+    ],
+  ])('that is %s is refused with %s', async (_description, code, createContent) => {
+    const response = await uploadImage(await createTestAgency(server), await createContent())
+    expect(response.body.code).toBe(code)
+  })
+})
+
+describe('generating a banner', () => {
+  it('answers before the model does, and can be submitted once it is ready', async () => {
+    const agency = await createTestAgency(server, { balanceIdr: 700_000 })
+    const { body: image } = await agency
+      .post('/promotions/banner', { title: 'Audition' })
+      .expect(200)
+    const body = await createPromotionBody(agency, { imageId: image.id })
+    expect(image).toMatchObject({ status: 'queued', imageUrl: null })
+    expect((await agency.sendWithPin('post', '/promotions', body)).body.code).toBe(
+      'image_not_ready',
+    )
+
+    await server.runJobs()
+    const { body: promotion } = await agency.sendWithPin('post', '/promotions', body)
+    expect(promotion.aiGenerated).toBe(true)
+    expect(await sharp(await downloadImage(promotion.imageUrl)).metadata()).toMatchObject({
+      width: 1200,
+      height: 400,
+    })
+  })
+
+  it('fails if the model fails', async () => {
+    const agency = await createTestAgency(server)
+    const { body: image } = await agency.post('/promotions/banner', { title: '[fail]' })
+    await server.runJobs()
+    expect((await agency.get(`/promotions/images/${image.id}`)).body.status).toBe('failed')
+  })
+
+  it('fails if no worker finishes it within 5 minutes', async () => {
+    const agency = await createTestAgency(server)
+    const { body: image } = await agency.post('/promotions/banner', { title: 'Audition' })
+    server.clock.advance(5 * 60_000 + 1)
+    expect((await agency.get(`/promotions/images/${image.id}`)).body.status).toBe('failed')
+  })
+
+  it('is limited per agency', async () => {
+    const agency = await createTestAgency(server)
+    const body = { title: 'Audition' }
+    for (let count = 0; count < GENERATION_LIMIT.maxCount; count++)
+      await agency.post('/promotions/banner', body).expect(200)
+    await agency.post('/promotions/banner', body).expect(429)
+    await (await createTestAgency(server)).post('/promotions/banner', body).expect(200)
+  })
+
+  it('is 503 without an image model', async () => {
+    const { config } = server.context
+    const model = config.AI_IMAGE_MODEL
+    config.AI_IMAGE_MODEL = undefined
+    onTestFinished(() => void (config.AI_IMAGE_MODEL = model))
+    const response = await (
+      await createTestAgency(server)
+    ).post('/promotions/banner', { title: 'Audition' })
+    expect([response.status, response.body.code]).toEqual([503, 'ai_not_configured'])
+  })
+})
+
+describe("a banner's title", () => {
+  async function measureTitle(title: string) {
+    const banner = await composeBanner(
+      await createImage(1200, 400, 'black').png().toBuffer(),
+      title,
+    )
+    const { info } = await sharp(banner)
+      .trim({ threshold: 60 })
+      .toBuffer({ resolveWithObject: true })
+    return info
+  }
+
+  it.each(['<i>A</i>', '&#65;', '</span>A'])('draws the markup of %s as text', async (title) => {
+    expect((await measureTitle(title)).width).toBeGreaterThan(3 * (await measureTitle('A')).width)
+  })
+
+  it.each(['W'.repeat(80), 'Wide words '.repeat(7), 'a\u0001\uFFFF\nb 🎉'])(
+    'fits its box for %j',
+    async (title) => {
+      const { width, height } = await measureTitle(title)
+      expect(width).toBeLessThanOrEqual(664)
+      expect(height).toBeLessThanOrEqual(308)
+    },
+  )
+
+  it('may consist of emoji only', async () => {
+    await expect(
+      composeBanner(await createImage(64, 64).png().toBuffer(), '🎉'),
+    ).resolves.toBeInstanceOf(Buffer)
+  })
+
+  it('has a dark backdrop on a white background', async () => {
+    const banner = await composeBanner(await createImage(1024, 1024, 'white').png().toBuffer(), 'A')
+    const backdrop = await sharp(banner)
+      .extract({ left: 200, top: 48, width: 520, height: 304 })
+      .raw()
+      .toBuffer()
+    expect(backdrop.every((value) => value <= 105)).toBe(true)
+  })
+})
