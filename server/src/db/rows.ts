@@ -10,7 +10,7 @@ export function getFirstRow<Row>(rows: Row[]): Row {
 /** Binds `values` as one array parameter, for `unnest` and `any`, whatever its length. */
 export function bindArray(
   values: unknown[],
-  elementType: 'uuid' | 'text' | 'int' | 'bigint' | 'boolean',
+  elementType: 'uuid' | 'text' | 'int' | 'bigint' | 'boolean' | 'jsonb',
 ): SQL {
   return sql`${sql.param(values)}::${sql.raw(elementType)}[]`
 }

@@ -1,14 +1,21 @@
 import { randomUUID } from 'node:crypto'
 import { and, eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { bindArray } from '../../db/rows.js'
+import { unnestRows } from '../../db/unnest.js'
 import { ApiError, requireRow } from '../../http/errors.js'
+import { splitIntoChunks } from '../../lib/chunks.js'
 import { MAX_AMOUNT_IDR } from '../../lib/money.js'
 import type { Month } from '../../lib/months.js'
 import { getAgency } from '../agencies/service.js'
 import { getBonusLevels } from '../bonus-levels/service.js'
 import { getDiamondRate } from '../pricing/service.js'
-import { sumTotals, type Earnings, type Performance, type Terms } from './calculation.js'
+import {
+  sumTotals,
+  type Earnings,
+  type Performance,
+  type Terms,
+  type Totals,
+} from './calculation.js'
 import { creatorMonths, recaps, type Recap } from './tables.js'
 
 export type RecapRow = { creatorId: string } & Performance & Earnings
@@ -52,15 +59,45 @@ export async function getCurrentTerms(
   }
 }
 
+export function assertTotalsWithinLimit(totals: Totals): void {
+  if (totals.royaltyIdr + totals.bonusIdr > MAX_AMOUNT_IDR) {
+    throw new ApiError(422, 'amount_too_large', "The month's royalty and bonuses exceed Rp 10^15.")
+  }
+}
+
+async function insertRows(
+  context: Context,
+  { agencyId, month }: Pick<Recap, 'agencyId' | 'month'>,
+  rows: RecapRow[],
+): Promise<void> {
+  const values = unnestRows(rows, {
+    creatorId: 'uuid',
+    diamonds: 'bigint',
+    liveMinutes: 'bigint',
+    validDays: 'int',
+    levelReached: 'int',
+    royaltyIdr: 'bigint',
+    commissionIdr: 'bigint',
+    bonusIdr: 'bigint',
+    deductionIdr: 'bigint',
+    netIdr: 'bigint',
+  })
+  await context.db.execute(sql`
+    insert into ${creatorMonths} (
+      agency_id, month, creator_id, diamonds, live_minutes, valid_days, level_reached,
+      royalty_idr, commission_idr, bonus_idr, deduction_idr, net_idr
+    )
+    select ${agencyId}, ${month}, * from ${values}
+  `)
+}
+
 /** Replaces the month's recap and rows. Call it in a transaction that holds the wallet lock. */
 export async function saveRecap(
   context: Context,
   { terms, rows, ...recap }: NewRecap,
 ): Promise<void> {
   const totals = sumTotals(rows)
-  if (totals.royaltyIdr + totals.bonusIdr > MAX_AMOUNT_IDR) {
-    throw new ApiError(422, 'amount_too_large', "The month's royalty and bonuses exceed Rp 10^15.")
-  }
+  assertTotalsWithinLimit(totals)
   const { scaledRate, commissionBasisPoints, levels } = terms
   const fields = {
     ...recap,
@@ -79,21 +116,5 @@ export async function saveRecap(
     .delete(creatorMonths)
     .where(and(eq(creatorMonths.agencyId, recap.agencyId), eq(creatorMonths.month, recap.month)))
 
-  const bindColumn = (field: keyof RecapRow) =>
-    bindArray(
-      rows.map((row) => row[field]),
-      field === 'creatorId' ? 'uuid' : 'bigint',
-    )
-  await context.db.execute(sql`
-    insert into ${creatorMonths} (
-      agency_id, month, creator_id, diamonds, live_minutes, valid_days, level_reached,
-      royalty_idr, commission_idr, bonus_idr, deduction_idr, net_idr
-    )
-    select ${recap.agencyId}, ${recap.month}, * from unnest(
-      ${bindColumn('creatorId')}, ${bindColumn('diamonds')}, ${bindColumn('liveMinutes')},
-      ${bindColumn('validDays')}, ${bindColumn('levelReached')}, ${bindColumn('royaltyIdr')},
-      ${bindColumn('commissionIdr')}, ${bindColumn('bonusIdr')}, ${bindColumn('deductionIdr')},
-      ${bindColumn('netIdr')}
-    )
-  `)
+  for (const chunk of splitIntoChunks(rows)) await insertRows(context, recap, chunk)
 }

@@ -1,8 +1,9 @@
 import type { Context } from '../../context.js'
 import { defineJob } from '../../jobs/job.js'
-import { getDayOfMonth, getMonth, shiftMonth, type Month } from '../../lib/months.js'
+import { getDayOfMonth, type Month } from '../../lib/months.js'
 import { agencies } from '../agencies/tables.js'
 import { findRecap } from '../recaps/store.js'
+import { getLastMonth } from './coverage.js'
 import { notifyReportMissing } from './notifications.js'
 
 const FIRST_REMINDER_DAY = 6
@@ -15,7 +16,7 @@ export async function findMissingReportMonth(
 ): Promise<Month | null> {
   const now = context.clock.now()
   if (getDayOfMonth(now, timeZone) < FIRST_REMINDER_DAY) return null
-  const lastMonth = shiftMonth(getMonth(now, timeZone), -1)
+  const lastMonth = getLastMonth(now, timeZone)
   const recap = await findRecap(context, agencyId, lastMonth)
   return recap && !recap.isProvisional ? null : lastMonth
 }
