@@ -1,7 +1,6 @@
 export const creatorsTexts = {
   title: 'Creator',
   search: 'Search name or handle',
-  statusFilter: 'Status',
   status: { active: 'Active', inactive: 'Inactive', left: 'Left' },
   diamondsOfMonth: 'Diamonds · {{month}}',
   noReportYet: 'No report yet',
@@ -35,20 +34,25 @@ export const creatorsTexts = {
     emptyTitle: 'Not in a report yet',
     emptyDescription: 'Earnings appear here once you import a report that lists this creator.',
   },
-  ugc: { title: 'UGC campaigns', on: 'Can send submissions', off: "Can't send new submissions" },
+  ugc: {
+    title: 'UGC campaigns',
+    offShort: 'UGC off',
+    on: 'Can send submissions',
+    off: "Can't send new submissions",
+  },
   deactivate: {
     action: 'Mark inactive',
     hint: 'For a creator who has stopped going live',
     description:
       '{{displayName}} keeps all earnings and can still withdraw. You can undo this at any time.',
-    alsoDisableUgc: 'Also turn off UGC campaigns',
+    changeUgc: 'Also turn off UGC campaigns',
     done: '{{displayName}} is now inactive.',
   },
   activate: {
     action: 'Mark active',
     hint: 'For a creator who is going live again',
     description: '{{displayName}} counts as an active creator again.',
-    alsoEnableUgc: 'Also turn on UGC campaigns',
+    changeUgc: 'Also turn on UGC campaigns',
     done: '{{displayName}} is active again.',
   },
   inactiveUgc: {

@@ -21,7 +21,6 @@ export const recapsTexts = {
   payBonuses: 'Pay bonuses',
   creatorCount_one: '{{count, integer}} creator',
   creatorCount_other: '{{count, integer}} creators',
-  search: 'Search',
   sort: { label: 'Sort by', net: 'Net', diamonds: 'Diamonds', hours: 'Hours', name: 'Name' },
   row: {
     diamonds: '{{diamonds, integer}} diamonds',

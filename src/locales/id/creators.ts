@@ -3,7 +3,6 @@ import type { creatorsTexts as english } from '@/locales/en/creators'
 export const creatorsTexts: typeof english = {
   title: 'Kreator',
   search: 'Cari nama atau akun',
-  statusFilter: 'Status',
   status: { active: 'Aktif', inactive: 'Nonaktif', left: 'Keluar' },
   diamondsOfMonth: 'Berlian · {{month}}',
   noReportYet: 'Belum ada laporan',
@@ -39,6 +38,7 @@ export const creatorsTexts: typeof english = {
       'Penghasilan muncul di sini setelah Anda mengimpor laporan yang memuat kreator ini.',
   },
   ugc: {
+    offShort: 'UGC mati',
     title: 'Kampanye UGC',
     on: 'Boleh mengirim konten',
     off: 'Tidak bisa mengirim konten baru',
@@ -48,14 +48,14 @@ export const creatorsTexts: typeof english = {
     hint: 'Untuk kreator yang berhenti live',
     description:
       'Penghasilan {{displayName}} tetap utuh dan bisa ditarik. Anda dapat mengaktifkannya lagi kapan saja.',
-    alsoDisableUgc: 'Matikan juga kampanye UGC',
+    changeUgc: 'Matikan juga kampanye UGC',
     done: '{{displayName}} kini nonaktif.',
   },
   activate: {
     action: 'Tandai aktif',
     hint: 'Untuk kreator yang kembali live',
     description: '{{displayName}} kembali dihitung sebagai kreator aktif.',
-    alsoEnableUgc: 'Nyalakan juga kampanye UGC',
+    changeUgc: 'Nyalakan juga kampanye UGC',
     done: '{{displayName}} aktif kembali.',
   },
   inactiveUgc: {

@@ -28,7 +28,6 @@ export const recapsTexts: typeof english = {
   payBonuses: 'Bayar bonus',
   creatorCount_one: '{{count, integer}} kreator',
   creatorCount_other: '{{count, integer}} kreator',
-  search: 'Cari',
   sort: { label: 'Urutkan', net: 'Bersih', diamonds: 'Berlian', hours: 'Jam', name: 'Nama' },
   row: {
     diamonds: '{{diamonds, integer}} berlian',

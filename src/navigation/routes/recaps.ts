@@ -1,3 +1,7 @@
+import { CreatorProfileScreen } from '@/components/screens/creators/CreatorProfileScreen'
+import { CreatorsScreen } from '@/components/screens/creators/CreatorsScreen'
+import { CreatorBonusScreen } from '@/components/screens/recaps/CreatorBonusScreen'
+import { RecapScreen } from '@/components/screens/recaps/RecapScreen'
 import type { RouteDefinition } from '@/navigation/types'
 
 export type RecapsParams = {
@@ -7,4 +11,9 @@ export type RecapsParams = {
   CreatorProfile: { id: string }
 }
 
-export const recapsRoutes: RouteDefinition[] = []
+export const recapsRoutes: RouteDefinition[] = [
+  { name: 'Recap', path: 'recap/:month?', component: RecapScreen },
+  { name: 'CreatorBonus', path: 'recap/:month/creators/:creatorId', component: CreatorBonusScreen },
+  { name: 'Creators', path: 'creators', component: CreatorsScreen },
+  { name: 'CreatorProfile', path: 'creators/:id', component: CreatorProfileScreen },
+]

@@ -2,14 +2,17 @@ import { and, count, eq, ne } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
 import { ApiError } from '../../http/errors.js'
+import { findDisplayedRecap } from '../recaps/displayed-recap.js'
 import { getCreator } from './lookup.js'
 import type { creatorChangesInput, rosterOutput } from './schemas.js'
 import { creators, type Creator } from './tables.js'
 
-export async function countCreators(
+export async function summariseRoster(
   context: Context,
   agencyId: string,
-): Promise<Omit<z.input<typeof rosterOutput>, 'month'>> {
+  timeZone: string,
+): Promise<z.input<typeof rosterOutput>> {
+  const recap = await findDisplayedRecap(context, agencyId, timeZone)
   const groups = await context.db
     .select({ status: creators.status, ugcEnabled: creators.ugcEnabled, creatorCount: count() })
     .from(creators)
@@ -18,7 +21,12 @@ export async function countCreators(
   const counts = { active: 0, inactive: 0, left: 0 }
   for (const group of groups) counts[group.status] += group.creatorCount
   const inactiveWithUgc = groups.find((group) => group.status === 'inactive' && group.ugcEnabled)
-  return { counts, inactiveUgcEnabledCount: inactiveWithUgc?.creatorCount ?? 0 }
+  return {
+    month: recap?.month ?? null,
+    isProvisional: recap?.isProvisional ?? false,
+    counts,
+    inactiveUgcEnabledCount: inactiveWithUgc?.creatorCount ?? 0,
+  }
 }
 
 /** Applies the owner's changes. Only the platform changes the status of a creator who has left. */

@@ -9,7 +9,7 @@ import { listCreators } from './list.js'
 import { getCreator } from './lookup.js'
 import { platformRoutes } from './platform-routes.js'
 import { getCreatorProfile, listCreatorMonths } from './profile.js'
-import { countCreators, setInactiveCreatorsUgc, updateCreator } from './roster.js'
+import { setInactiveCreatorsUgc, summariseRoster, updateCreator } from './roster.js'
 import {
   creatorChangesInput,
   creatorListItemOutput,
@@ -68,10 +68,7 @@ const getRoster = defineOwnerRoute({
   path: '/roster',
   summary: "Count the agency's creators by status",
   response: rosterOutput,
-  async handle(context, { session }) {
-    const recap = await findDisplayedRecap(context, session.agencyId, session.timeZone)
-    return { ...(await countCreators(context, session.agencyId)), month: recap?.month ?? null }
-  },
+  handle: (context, { session }) => summariseRoster(context, session.agencyId, session.timeZone),
 })
 
 const patchInactiveCreators = defineOwnerRoute({

@@ -63,6 +63,7 @@ export const creatorProfileOutput = creatorOutput.extend({
 
 export const rosterOutput = z.object({
   month: monthSchema.nullable().describe('The month whose diamonds the creator list shows'),
+  isProvisional: z.boolean(),
   counts: z.object({ active: z.int(), inactive: z.int(), left: z.int() }),
   inactiveUgcEnabledCount: z.int(),
 })

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { BonusDetail } from '@/api/recaps'
+import { Card } from '@/components/primitives/Card'
+import { Figure } from '@/components/primitives/Figure'
+import { StatGrid } from '@/components/primitives/StatGrid'
+import { Text } from '@/components/primitives/Text'
+import { formatHours, formatInteger, formatRupiah } from '@/lib/format'
+
+type Props = { detail: BonusDetail }
+
+/** A creator's net and level, and the figures that earned them. */
+export function BonusHeadline({ detail }: Props) {
+  const { t } = useTranslation()
+  const { month, levelReached: level } = detail
+  const stats = [
+    { label: t('recaps.bonus.diamonds'), value: formatInteger(detail.diamonds) },
+    { label: t('recaps.bonus.liveMinutes'), value: formatHours(detail.liveMinutes) },
+    { label: t('recaps.bonus.validDays'), value: formatInteger(detail.validDays) },
+  ]
+  return (
+    <>
+      <Card variant="inverse" className="gap-1">
+        <View className="flex-row gap-3">
+          <Text variant="overline" color="inverseTextSecondary" className="flex-1">
+            {t('recaps.bonus.netOfMonth', { month })}
+          </Text>
+          <Text variant="overline" color="inverseText">
+            {level === null ? t('recaps.bonus.noLevel') : t('recaps.level', { level })}
+          </Text>
+        </View>
+        <Figure value={formatRupiah(detail.netIdr)} color="inverseText" />
+      </Card>
+      <StatGrid stats={stats} columnCount={3} />
+    </>
+  )
+}
