@@ -82,7 +82,10 @@ it('pages past the longest name', async () => {
 it.each([
   { search: 'AYU', expected: ['dinda.live'] },
   { search: '@Raka', expected: ['raka_p'] },
-  { search: '_', expected: ['raka_p'] },
+  { search: 'a_p', expected: ['raka_p'] },
+  { search: 'ay', expected: ['dinda.live'] },
+  { search: 'yu', expected: [] },
+  { search: 'd_n', expected: [] },
   { search: '%', expected: [] },
   { search: '', expected: ['dinda.live', 'raka_p'] },
 ])('finds $expected for the search $search', async ({ search, expected }) => {

@@ -12,8 +12,7 @@ export const creatorsTexts = {
   },
   noMatch: {
     title: 'No creator found',
-    search:
-      'No name or handle here contains “{{search}}”. Check the spelling, or try a shorter part.',
+    search: 'No name or handle here matches “{{search}}”. Check the spelling.',
     status: 'Nobody has this status. Choose All to see everyone.',
   },
   profile: {

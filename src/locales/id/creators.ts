@@ -15,7 +15,7 @@ export const creatorsTexts: typeof english = {
   },
   noMatch: {
     title: 'Kreator tidak ditemukan',
-    search: 'Tidak ada nama atau akun yang memuat “{{search}}”. Periksa ejaannya, atau persingkat.',
+    search: 'Tidak ada nama atau akun yang cocok dengan “{{search}}”. Periksa ejaannya.',
     status: 'Tidak ada kreator dengan status ini. Pilih Semua untuk melihat semuanya.',
   },
   profile: {
