@@ -1,17 +1,39 @@
-import { createAdapter } from '@socket.io/postgres-adapter'
 import type { Pool } from 'pg'
 import type { Logger } from 'pino'
 import { Server } from 'socket.io'
 import type { Context } from '../context.js'
 import { findSession } from '../modules/auth/sessions.js'
+import { createPostgresAdapter, type PostgresAdapter } from './postgres-adapter.js'
 import type { Publisher } from './publisher.js'
+import { watchSocketSessions } from './session-check.js'
+import { syncRequiredEvent } from './sync-event.js'
+
+/** A client sends nothing but its handshake. */
+const MAX_CLIENT_MESSAGE_BYTES = 4096
 
 const getAgencyRoom = (agencyId: string): string => `agency:${agencyId}`
 const getSessionRoom = (sessionId: string): string => `session:${sessionId}`
 
+class SocketServer extends Server {
+  private readonly postgresAdapter: PostgresAdapter
+
+  constructor(databaseUrl: string, logger: Logger) {
+    super({ serveClient: false, maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES })
+    this.postgresAdapter = createPostgresAdapter(databaseUrl, logger, () =>
+      this.local.emit(syncRequiredEvent.name, {}),
+    )
+    this.adapter(this.postgresAdapter.factory)
+  }
+
+  override async close(): Promise<void> {
+    await super.close()
+    await this.postgresAdapter.closeConnections()
+  }
+}
+
+/** The socket server connects to the database of `pool`, with connections of its own. */
 export function createSocketServer(pool: Pool, logger: Logger): Server {
-  const errorHandler = (error: Error): void => logger.error({ err: error }, 'Socket adapter error')
-  return new Server({ adapter: createAdapter(pool, { errorHandler }), serveClient: false })
+  return new SocketServer(String(pool.options.connectionString), logger)
 }
 
 export function createSocketPublisher(io: Server): Publisher {
@@ -24,12 +46,14 @@ export function createSocketPublisher(io: Server): Publisher {
   }
 }
 
-/** Admits a socket whose `auth.token` is a live owner session and joins it to its rooms. */
+/** Admits a socket for as long as its `auth.token` is a live owner session. */
 export function authenticateSockets(io: Server, context: Context): void {
+  watchSocketSessions(io, context)
   io.use(async (socket, next) => {
     try {
       const session = await findSession(context, String(socket.handshake.auth.token))
       if (!session) return next(new Error('unauthenticated'))
+      socket.data.sessionId = session.id
       await socket.join([getAgencyRoom(session.agencyId), getSessionRoom(session.id)])
       next()
     } catch (error) {
