@@ -9,6 +9,7 @@ import { Logo } from '@/components/primitives/Logo'
 import { Pressable } from '@/components/primitives/Pressable'
 import { Text } from '@/components/primitives/Text'
 import { useOwner } from '@/hooks/account'
+import { useBadges } from '@/hooks/home'
 import type { DrawerRouteName } from '@/navigation/types'
 
 const MENU_GROUPS: Partial<Record<DrawerRouteName, IconName>>[] = [
@@ -63,6 +64,12 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
   const owner = useOwner()
+  const badges = useBadges()
+  const counts: Partial<Record<DrawerRouteName, number>> = {
+    Withdrawals: badges?.pendingWithdrawalCount,
+    Campaigns: badges?.pendingSubmissionCount,
+    Notifications: badges?.unreadNotificationCount,
+  }
   const activeName = state.routes[state.index]?.name
   return (
     <View className="flex-1 bg-surface" style={{ paddingTop: insets.top }}>
@@ -90,6 +97,7 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
                 name={name}
                 icon={icon}
                 isActive={name === activeName}
+                count={counts[name]}
                 onPress={() => navigation.navigate(name)}
               />
             ))}

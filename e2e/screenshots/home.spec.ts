@@ -1,0 +1,22 @@
+import { test } from '../support/fixtures'
+import { captureScreen, saveScreenshot } from '../support/screenshots'
+
+captureScreen('home', '/')
+
+test('home-private', async ({ app, page, demoOwner }) => {
+  await app.openAs(demoOwner, '/', { isPrivacyModeOn: true })
+  await saveScreenshot(page, 'home-private')
+  await app.getText('Needs you').hover()
+  await page.mouse.wheel(0, 2000)
+  await saveScreenshot(page, 'home-scrolled')
+})
+
+test('home-long', async ({ app, page, backend }) => {
+  const account = await backend.createAgency({
+    balanceIdr: 999_999_999_999,
+    name: 'Cahaya Bintang Nusantara Raya Management',
+  })
+  await page.setViewportSize({ width: 320, height: 568 })
+  await app.openAs(account)
+  await saveScreenshot(page, 'home-long')
+})
