@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm'
+import { parseCronItem } from 'graphile-worker'
 import { expect, test } from 'vitest'
 import { z } from 'zod'
 import { defineWebhook, enqueueWebhooks } from '../../src/integrations/webhooks.js'
 import { deleteExpiredCredentialsJob } from '../../src/modules/auth/cleanup.js'
 import { sessions } from '../../src/modules/auth/tables.js'
+import { jobs } from '../../src/modules/index.js'
 import { releaseAbandonedJobsJob } from '../../src/modules/operations/abandoned-jobs.js'
 import { pinTokens } from '../../src/modules/pin/tables.js'
 import { createTestAgency } from '../support/test-agency.js'
@@ -47,3 +49,10 @@ test('a job that a dead process still holds is released and runs', async () => {
   await server.runJobs()
   expect(server.simulator.webhooks).toMatchObject([{ type: 'test.sent' }])
 })
+
+test.each(jobs.filter((job) => job.cron))(
+  'the queue accepts the schedule of $name',
+  ({ name, cron }) => {
+    expect(() => parseCronItem({ task: name, match: cron })).not.toThrow()
+  },
+)

@@ -24,7 +24,7 @@ export async function findMissingReportMonth(
 export const remindMissingReportsJob = defineJob({
   name: 'remind_missing_reports',
   // 08:00 to 20:00 in Jakarta. Later runs make up for one that a stopped server missed.
-  cron: '0 1-13/4 * * *',
+  cron: '0 1,5,9,13 * * *',
   async run(context) {
     const rows = await context.db
       .select({ id: agencies.id, timeZone: agencies.timeZone })
