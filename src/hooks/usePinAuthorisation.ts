@@ -26,7 +26,11 @@ export function usePinAuthorisation(prompt: PinPrompt): {
     setState({ phase: 'sending' })
     try {
       const { pinToken } = await sendRequest(accountApi.verifyPin(pin, prompt.request))
-      const write = await savePendingWrite(prompt.request, prompt.summary.title)
+      const write = await savePendingWrite(
+        prompt.request,
+        prompt.summary.title,
+        prompt.onLateSuccess,
+      )
       setState(await sendAttempt(prompt, { write, pinToken }))
     } catch (error) {
       setState({ phase: 'entering', error: toApiError(error) })

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import i18next from 'i18next'
-import { useRef } from 'react'
+import { useEffect, useRef, type RefObject } from 'react'
 import { Keyboard } from 'react-native'
 import { ApiError, describeError, toApiError } from '@/api/errors'
 import { sendRequest, type SendOptions } from '@/api/http'
@@ -43,14 +43,18 @@ const isSilentError = (error: ApiError): boolean =>
 async function performWrite<Input, Result>(
   options: WriteOptions<Input, Result>,
   input: Input,
+  isMounted: RefObject<boolean>,
 ): Promise<Result> {
   if (useConnectivityStore.getState().isOffline) throw new ApiError(0, 'offline')
   const request = options.request(input)
   const pinSummary = options.pin?.(input)
+  const handleLateSuccess = (result: Result): void => {
+    if (isMounted.current) void options.onSuccess?.(result, input)
+  }
   if (pinSummary) Keyboard.dismiss()
   try {
     const result = await (pinSummary
-      ? openPinPrompt(request, pinSummary)
+      ? openPinPrompt(request, pinSummary, handleLateSuccess)
       : sendRequest(request, options.sendOptions?.(input)))
     await options.onSuccess?.(result, input)
     return result
@@ -65,9 +69,17 @@ export function useWrite<Input = void, Result = unknown>(
 ): Write<Input, Result> {
   // Two taps can land before the render that disables the button.
   const isSubmitting = useRef(false)
+  const isMounted = useRef(true)
+
+  useEffect(() => {
+    isMounted.current = true
+    return () => {
+      isMounted.current = false
+    }
+  }, [])
 
   const mutation = useMutation({
-    mutationFn: (input: Input) => performWrite(options, input),
+    mutationFn: (input: Input) => performWrite(options, input, isMounted),
     onSuccess(result, input) {
       if (!options.successMessage) return
       playHaptic('success')

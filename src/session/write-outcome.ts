@@ -55,6 +55,7 @@ export async function checkPendingWrites(): Promise<void> {
   for (const write of listPendingWrites()) {
     const outcome = await sendPendingWrite(write)
     if (outcome.status === 'unknown') continue
+    if (outcome.status === 'succeeded') write.onLateSuccess?.(outcome.result)
     showToast(describeOutcome(write.title, outcome))
     void invalidateQueries()
   }

@@ -12,6 +12,8 @@ export type PendingWrite = {
   request: ApiRequest
   title: string
   authorisedAt: number
+  /** Closes the form that made the request, so that it is not sent again. A restart drops it. */
+  onLateSuccess?: (result: unknown) => void
 }
 
 type State = { writes: PendingWrite[] }
@@ -26,7 +28,11 @@ export function listPendingWrites(): PendingWrite[] {
 }
 
 /** Stores the write before it is sent. A request that is already pending keeps its key. */
-export async function savePendingWrite(request: ApiRequest, title: string): Promise<PendingWrite> {
+export async function savePendingWrite(
+  request: ApiRequest,
+  title: string,
+  onLateSuccess?: PendingWrite['onLateSuccess'],
+): Promise<PendingWrite> {
   const earlierWrite = listPendingWrites().find(
     (write) => JSON.stringify(write.request) === JSON.stringify(request),
   )
@@ -36,6 +42,7 @@ export async function savePendingWrite(request: ApiRequest, title: string): Prom
     request,
     title,
     authorisedAt: Date.now(),
+    onLateSuccess,
   }
   await usePendingWritesStore.setState(({ writes }) => ({
     writes: [...writes.filter((other) => other !== earlierWrite), write],

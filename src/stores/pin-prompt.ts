@@ -16,6 +16,8 @@ export type PinPrompt = {
   summary: PinSummary
   resolve: (result: unknown) => void
   reject: (error: ApiError) => void
+  /** Called if the request turns out to have succeeded after the sheet was closed. */
+  onLateSuccess: (result: unknown) => void
 }
 
 export const usePinPromptStore = create<{ prompt: PinPrompt | null }>(() => ({ prompt: null }))
@@ -24,10 +26,17 @@ export const usePinPromptStore = create<{ prompt: PinPrompt | null }>(() => ({ p
 export function openPinPrompt<Result>(
   request: ApiRequest<Result>,
   summary: PinSummary,
+  onLateSuccess: (result: Result) => void,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     usePinPromptStore.setState({
-      prompt: { request, summary, reject, resolve: (result) => resolve(result as Result) },
+      prompt: {
+        request,
+        summary,
+        reject,
+        resolve: (result) => resolve(result as Result),
+        onLateSuccess: (result) => onLateSuccess(result as Result),
+      },
     })
   })
 }

@@ -47,6 +47,13 @@ test('a refusal is a known outcome', async () => {
   expect(listPendingWrites()).toEqual([])
 })
 
+test('a success found by a later check reaches the form that made the request', async () => {
+  const onLateSuccess = jest.fn()
+  await savePendingWrite(REQUEST, 'Save', onLateSuccess)
+  await checkPendingWrites()
+  expect(onLateSuccess).toHaveBeenCalledWith({ levels: [] })
+})
+
 test('checking a pending write sends no PIN token', async () => {
   await savePendingWrite(REQUEST, 'Save')
   await checkPendingWrites()
