@@ -1,0 +1,79 @@
+import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { PendingSummary, Withdrawal, WithdrawalWithNet } from '@/api/withdrawals'
+import { DecisionButtons } from '@/components/features/withdrawals/DecisionButtons'
+import {
+  PendingCardsSkeleton,
+  PendingWithdrawalCard,
+} from '@/components/features/withdrawals/PendingWithdrawalCard'
+import { RejectWithdrawalSheet } from '@/components/features/withdrawals/RejectWithdrawalSheet'
+import { ShortfallNotice } from '@/components/features/withdrawals/ShortfallNotice'
+import type { BatchSelection } from '@/components/features/withdrawals/useBatchSelection'
+import { EmptyState } from '@/components/primitives/EmptyState'
+import { PagedList } from '@/components/sections/PagedList'
+import type { ListQuery } from '@/hooks/useApiQuery'
+import { useApproveWithdrawal } from '@/hooks/withdrawals'
+import { navigateTo } from '@/navigation/navigate'
+
+type Props = {
+  query: ListQuery<WithdrawalWithNet>
+  summary?: PendingSummary
+  selection: BatchSelection
+}
+
+export function PendingWithdrawalList({ query, summary, selection }: Props) {
+  const { t } = useTranslation()
+  const approval = useApproveWithdrawal()
+  const [rejection, setRejection] = useState<{ withdrawal: Withdrawal; isOpen: boolean }>()
+  const shortfallIdr = summary ? summary.pendingIdr - summary.balanceIdr : 0
+
+  const renderCard = (withdrawal: WithdrawalWithNet): ReactElement =>
+    selection.isActive ? (
+      <PendingWithdrawalCard
+        withdrawal={withdrawal}
+        selection={selection.getItemState(withdrawal)}
+        onPress={() => selection.toggleItem(withdrawal)}
+      />
+    ) : (
+      <PendingWithdrawalCard
+        withdrawal={withdrawal}
+        onPress={() => navigateTo('WithdrawalDetail', { id: withdrawal.id })}
+        actions={
+          <DecisionButtons
+            withdrawal={withdrawal}
+            placement="card"
+            onApprove={() => approval.submit(withdrawal)}
+            onReject={() => setRejection({ withdrawal, isOpen: true })}
+          />
+        }
+      />
+    )
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        layout="cards"
+        getKey={({ id }) => id}
+        renderItem={renderCard}
+        header={shortfallIdr > 0 && <ShortfallNotice shortfallIdr={shortfallIdr} isForAllPending />}
+        skeleton={<PendingCardsSkeleton />}
+        empty={
+          <EmptyState
+            icon="check"
+            tone="success"
+            title={t('withdrawals.empty.pending.title')}
+            description={t('withdrawals.empty.pending.description')}
+          />
+        }
+      />
+      {rejection && (
+        <RejectWithdrawalSheet
+          key={rejection.withdrawal.id}
+          {...rejection}
+          onClose={() => setRejection({ ...rejection, isOpen: false })}
+        />
+      )}
+    </>
+  )
+}
