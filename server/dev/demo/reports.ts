@@ -1,27 +1,70 @@
 import type { Context } from '../../src/context.js'
-import { countDaysInMonth, getMonth, shiftMonth } from '../../src/lib/months.js'
-import { calculateEarnings } from '../../src/modules/recaps/calculation.js'
-import { getCurrentTerms, saveRecap } from '../../src/modules/recaps/store.js'
+import {
+  countDaysInMonth,
+  getMonth,
+  getMonthStart,
+  shiftMonth,
+  type Month,
+} from '../../src/lib/months.js'
+import { commitPreview } from '../../src/modules/reports/confirmation.js'
+import { parseFile } from '../../src/modules/reports/parser/parse-file.js'
+import { createPreview } from '../../src/modules/reports/previews.js'
 import type { DemoAgency } from './agency.js'
 import { createDemoPerformance } from './people.js'
 
+const HEADERS =
+  "Data period,Creator ID,Creator's username,Diamonds,LIVE duration,Valid go LIVE days"
+const HOUR_MS = 3_600_000
+
+type Upload = {
+  monthsAgo: number
+  /** The time of the upload, counted from the end of the month. */
+  delayHours: number
+  /** An early export, which lacks some creators and the others' last gifts. */
+  isIncomplete?: boolean
+}
+
+const UPLOADS: Upload[] = Array.from({ length: 12 }, (_, index) => 11 - index).flatMap(
+  (monthsAgo) => [
+    ...(monthsAgo % 3 === 0 && monthsAgo < 6
+      ? [{ monthsAgo, delayHours: 9.2, isIncomplete: true }]
+      : []),
+    { monthsAgo, delayHours: 57.6 + ((monthsAgo * 7) % 11) * 1.1 },
+  ],
+)
+
+function createCsv(agency: DemoAgency, month: Month, { monthsAgo, isIncomplete }: Upload): Buffer {
+  const period = `${month}-01 ~ ${month}-${countDaysInMonth(month)}`
+  const lines = agency.creators.flatMap(({ externalId, handle, joinedAt }, index) => {
+    if (getMonth(joinedAt, agency.session.timeZone) > month) return []
+    if (isIncomplete && index % 70 === 4) return []
+    const { diamonds, liveMinutes, validDays } = createDemoPerformance(index, monthsAgo)
+    const reportedDiamonds =
+      isIncomplete && index % 12 === 1 ? Math.round(diamonds * 0.93) : diamonds
+    const duration = `${Math.floor(liveMinutes / 60)}h ${liveMinutes % 60}m 0s`
+    return [period, externalId, handle, reportedDiamonds, duration, validDays].join(',')
+  })
+  return Buffer.from([HEADERS, ...lines].join('\n'))
+}
+
+/** Imports twelve months, two of them twice. All but the last two are marked as already paid. */
 export async function seedReports(context: Context, agency: DemoAgency): Promise<void> {
-  for (let monthsAgo = 11; monthsAgo >= 0; monthsAgo--) {
-    const month = shiftMonth(agency.lastMonth, -monthsAgo)
-    const terms = await getCurrentTerms(context, agency.id, month)
-    const rows = agency.creators.flatMap((creator, index) => {
-      if (getMonth(creator.joinedAt, agency.session.timeZone) > month) return []
-      const performance = createDemoPerformance(index, monthsAgo)
-      return { creatorId: creator.id, ...performance, ...calculateEarnings(performance, terms, 0n) }
-    })
-    await saveRecap(context, {
-      agencyId: agency.id,
-      month,
-      terms,
-      rows,
-      isProvisional: false,
-      isPaidExternally: monthsAgo > 1,
-      coveredDayCount: countDaysInMonth(month),
-    })
+  const { session } = agency
+  for (const upload of UPLOADS) {
+    const month = shiftMonth(agency.lastMonth, -upload.monthsAgo)
+    const monthEnd = getMonthStart(shiftMonth(month, 1), session.timeZone).getTime()
+    const uploadTime = Math.min(
+      monthEnd + upload.delayHours * HOUR_MS,
+      context.clock.now().getTime(),
+    )
+    const pastContext = { ...context, clock: { now: () => new Date(uploadTime) } }
+
+    const file = {
+      name: `Creator data ${month}${upload.isIncomplete ? ' early' : ''}.csv`,
+      content: createCsv(agency, month, upload),
+    }
+    const parsedReport = await parseFile({ content: file.content, knownMappings: {} })
+    const preview = await createPreview(pastContext, session, file, parsedReport, month)
+    await commitPreview(pastContext, session, preview, upload.monthsAgo > 1)
   }
 }
