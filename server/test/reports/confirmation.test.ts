@@ -10,6 +10,7 @@ import {
   getRecapColumn,
   importReport,
   listItems,
+  listNotifications,
   MONTH,
   previewReport,
 } from '../support/report-client.js'
@@ -55,7 +56,7 @@ test('concurrent confirmations of one preview import, audit and notify once', as
   expect(entries.filter(({ action }) => action === 'report_imported')).toMatchObject([
     { subject: 'report.csv', month: MONTH, amountIdr: 920_000 },
   ])
-  expect(await listItems(agency, '/notifications')).toMatchObject([
+  expect(await listNotifications(server, agency)).toMatchObject([
     { kind: 'report', targetRoute: `/recap/${MONTH}` },
   ])
 })

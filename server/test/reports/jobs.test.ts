@@ -8,7 +8,7 @@ import { reportFiles } from '../../src/modules/reports/tables.js'
 import {
   createCsv,
   importReport,
-  listItems,
+  listNotifications,
   MONTH,
   previewReport,
 } from '../support/report-client.js'
@@ -40,10 +40,10 @@ test('the reminder is sent once, and only to agencies without a full report', as
   await remindMissingReportsJob.run(server.context)
   await remindMissingReportsJob.run(server.context)
 
-  expect(await listItems(provisionalAgency, '/notifications')).toMatchObject([
+  expect(await listNotifications(server, provisionalAgency)).toMatchObject([
     { kind: 'report', targetRoute: '/import' },
   ])
-  expect(await listItems(completeAgency, '/notifications')).toEqual([])
+  expect(await listNotifications(server, completeAgency)).toEqual([])
 })
 
 test('previews are removed a day after their last edit, with files that no version uses', async () => {
