@@ -1,3 +1,55 @@
 import type { levelsTexts as english } from '@/locales/en/levels'
 
-export const levelsTexts: typeof english = { errors: {} }
+export const levelsTexts: typeof english = {
+  title: 'Level Bonus',
+  rule: 'Kreator mendapat bonus dari level tertinggi yang ketiga syaratnya terpenuhi. Perubahan berlaku mulai rekap berikutnya.',
+  level: 'Level {{level}}',
+  fields: {
+    minDiamonds: 'Berlian',
+    minHours: 'Jam',
+    minValidDays: 'Hari valid',
+    bonusIdr: 'Bonus',
+  },
+  fieldOfLevel: '{{field}}, level {{level}}',
+  creatorCount_one: '1 kreator',
+  creatorCount_other: '{{count, integer}} kreator',
+  changedCreatorCount_one: '1 kreator, semula {{savedCount, integer}}',
+  changedCreatorCount_other: '{{count, integer}} kreator, semula {{savedCount, integer}}',
+  add: 'Tambah level',
+  addFirst: 'Tambah level pertama',
+  remove: 'Hapus level {{level}}',
+  full: 'Satu tabel memuat paling banyak {{maxCount}} level.',
+  save: 'Simpan level',
+  saved: 'Level disimpan. Berlaku mulai rekap berikutnya.',
+  emptyTitle: 'Belum ada level bonus',
+  emptyDescription:
+    'Beri kreator target: misalnya Rp 200.000 untuk 10.000 berlian dan 20 jam live dalam sebulan.',
+  simulation: {
+    title: 'Biaya tabel ini',
+    month: 'Bulan simulasi',
+    savedTable: 'Tabel tersimpan',
+    difference: 'Selisih',
+    gaining: 'Kreator yang bonusnya naik',
+    losing: 'Kreator yang bonusnya turun',
+    basis_one: 'Bonus setelah potongan, untuk 1 kreator.',
+    basis_other: 'Bonus setelah potongan, untuk {{count, integer}} kreator.',
+    provisionalBasis_one: 'Sementara: sebagian bulan, untuk 1 kreator.',
+    provisionalBasis_other: 'Sementara: sebagian bulan, untuk {{count, integer}} kreator.',
+    noRecap: 'Impor laporan untuk melihat biaya tabel ini.',
+    incomplete: 'Lengkapi semua level untuk melihat biaya tabel ini.',
+    offline: 'Biaya tabel ini tampil setelah Anda kembali online.',
+  },
+  footer: {
+    difference: 'Selisih {{month}}',
+    unchanged: 'Belum ada perubahan.',
+    incomplete: 'Ada level yang belum lengkap.',
+    appliesNext: 'Berlaku mulai rekap berikutnya.',
+  },
+  pin: {
+    title: 'Simpan level bonus',
+    description_one: '1 level senilai {{bonusIdr, rupiah}}, mulai rekap berikutnya',
+    description_other: '{{count}} level, hingga {{bonusIdr, rupiah}}, mulai rekap berikutnya',
+    noLevels: 'Tanpa bonus, mulai rekap berikutnya',
+  },
+  errors: {},
+}
