@@ -1,0 +1,144 @@
+import { once } from 'node:events'
+import { sql } from 'drizzle-orm'
+import { io } from 'socket.io-client'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
+import { startServer } from '../../src/server.js'
+import { askQuestion, WAIT_OPTIONS, waitForReply } from '../support/assistant-client.js'
+import { createClient } from '../support/client.js'
+import { useScriptedModel } from '../support/scripted-model.js'
+import { createTestAgency } from '../support/test-agency.js'
+import { useTestServer } from '../support/test-server.js'
+
+const server = useTestServer()
+const model = useScriptedModel(server)
+
+async function startReply() {
+  const agency = await createTestAgency(server)
+  const threadId = await askQuestion(agency)
+  return { agency, threadId, call: await model.waitForCall() }
+}
+
+const startSecondServer = () => startServer({ ...server.context, runsJobs: false })
+
+describe('a reply', () => {
+  it('is sent over the socket as it grows, and saved meanwhile', async () => {
+    const { agency, threadId, call } = await startReply()
+    const socket = io(server.url, { auth: { token: agency.token }, transports: ['websocket'] })
+    onTestFinished(() => void socket.close())
+    const onUpdate = vi.fn()
+    socket.on('assistant:update', onUpdate)
+    await vi.waitUntil(() => socket.connected, WAIT_OPTIONS)
+    const waitForUpdate = (message: object) =>
+      vi.waitFor(
+        () => expect(onUpdate.mock.lastCall).toMatchObject([{ threadId, message }]),
+        WAIT_OPTIONS,
+      )
+
+    call.sendText('Call ')
+    await waitForUpdate({ status: 'generating', text: 'Call ' })
+    await waitForReply(agency, threadId, { status: 'generating', text: 'Call ' })
+    call.finish('Raka.')
+
+    await waitForUpdate({ status: 'complete', text: 'Call Raka.' })
+  })
+
+  it('is stopped from another server, which ends the request to the model', async () => {
+    const { agency, threadId, call } = await startReply()
+    call.sendText('Call ')
+    await waitForReply(agency, threadId, { text: 'Call ' })
+    const secondServer = await startSecondServer()
+    onTestFinished(secondServer.stop)
+    const closed = once(call.response, 'close')
+
+    const client = createClient(`http://127.0.0.1:${secondServer.port}`, agency.token)
+    await client.post(`/ai/threads/${threadId}/stop`).expect(200)
+
+    await closed
+    await waitForReply(agency, threadId, { status: 'stopped', text: 'Call ' })
+  })
+
+  it('fails when its server is gone and the lease expires, and can be retried', async () => {
+    const agency = await createTestAgency(server)
+    const secondServer = await startSecondServer()
+    const client = createClient(`http://127.0.0.1:${secondServer.port}`, agency.token)
+    const threadId = (await client.post('/ai/chat', { text: 'Hello' }).expect(200)).body.id
+    await model.waitForCall()
+    await secondServer.stop()
+    await waitForReply(agency, threadId, { status: 'generating' })
+
+    server.clock.advance(20_000)
+    await waitForReply(agency, threadId, { status: 'failed' })
+    await agency.post(`/ai/threads/${threadId}/retry`).expect(200)
+    const retriedCall = await model.waitForCall()
+    retriedCall.finish('Hello again.')
+
+    const { messages } = await waitForReply(agency, threadId)
+    expect(messages).toMatchObject([{ text: 'Hello' }, { text: 'Hello again.' }])
+  })
+
+  it('outlasts its first lease while its server is alive', async () => {
+    const { agency, threadId, call } = await startReply()
+    for (const text of ['a', 'aa', 'aaa']) {
+      server.clock.advance(15_000)
+      call.sendText('a')
+      await waitForReply(agency, threadId, { status: 'generating', text })
+    }
+    call.finish('.')
+
+    await waitForReply(agency, threadId)
+  })
+
+  it('ends the request to the model when its thread is deleted', async () => {
+    const { agency, threadId, call } = await startReply()
+    const closed = once(call.response, 'close')
+
+    await agency.delete(`/ai/threads/${threadId}`).expect(200)
+
+    await closed
+  })
+
+  it('fails, and keeps its text, when the stream closes without a finish reason', async () => {
+    const { agency, threadId, call } = await startReply()
+    call.sendText('Call ')
+    call.response.end()
+
+    await waitForReply(agency, threadId, { status: 'failed', text: 'Call ' })
+  })
+
+  it.each([
+    ['', 'stop', 'failed'],
+    ['Call', 'content_filter', 'failed'],
+    ['Call', 'length', 'stopped'],
+    ['Call\0', 'stop', 'complete'],
+  ])('with the text %j and finish_reason %s is %s', async (text, finishReason, status) => {
+    const { agency, threadId, call } = await startReply()
+    call.sendChunk([])
+    call.finish(text, finishReason)
+
+    await waitForReply(agency, threadId, { status })
+  })
+
+  it('is cut at 8,000 characters', async () => {
+    const { agency, threadId, call } = await startReply()
+    call.sendText('a'.repeat(9000))
+
+    await waitForReply(agency, threadId, { status: 'stopped', text: 'a'.repeat(8000) })
+  })
+
+  it('is one of at most three per agency and one per thread, and takes no job slot', async () => {
+    const { agency, threadId, call } = await startReply()
+    await agency.post('/ai/chat', { threadId, text: 'And?' }).expect(409)
+    await agency.post('/ai/summary', { threadId }).expect(409)
+    const threadIds = [threadId, await askQuestion(agency), await askQuestion(agency)]
+    const calls = [call, await model.waitForCall(), await model.waitForCall()]
+
+    const response = await agency.post('/ai/chat', { text: 'Fourth' }).expect(429)
+
+    expect(response.body.code).toBe('assistant_busy')
+    expect((await server.context.db.execute(sql`select from graphile_worker.jobs`)).rowCount).toBe(
+      0,
+    )
+    for (const call of calls) call.finish('Done.')
+    for (const threadId of threadIds) await waitForReply(agency, threadId)
+  })
+})
