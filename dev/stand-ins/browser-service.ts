@@ -1,7 +1,7 @@
 import type { BrowserService } from '@/services/browser-service'
 
-export const previewBrowserService: BrowserService = {
-  async openUrl(url) {
-    window.open(url)
-  },
+async function openTab(url: string): Promise<void> {
+  window.open(url)
 }
+
+export const previewBrowserService: BrowserService = { openUrl: openTab, openCheckout: openTab }

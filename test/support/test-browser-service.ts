@@ -1,5 +1,5 @@
 import type { BrowserService } from '@/services/browser-service'
 
 export function createTestBrowserService(): BrowserService {
-  return { openUrl: jest.fn(async () => {}) }
+  return { openUrl: jest.fn(async () => {}), openCheckout: jest.fn(async () => {}) }
 }

@@ -1,5 +1,5 @@
 import type { ImageService } from '@/services/image-service'
 
 export function createTestImageService(): ImageService {
-  return {}
+  return { pickBanner: jest.fn(async () => null) }
 }

@@ -1,3 +1,107 @@
 import type { walletTexts as english } from '@/locales/en/wallet'
 
-export const walletTexts: typeof english = { errors: {} }
+export const walletTexts: typeof english = {
+  owed: 'Kewajiban ke kreator {{amount}}',
+  purchaseWarning: 'Sisa saldo {{remaining}}, kurang dari kewajiban ke kreator sebesar {{owed}}.',
+  browserFailed: 'Browser tidak bisa dibuka. Coba lagi.',
+  types: {
+    topup: 'Isi saldo',
+    settlement: 'Setoran platform',
+    owner_payout: 'Pencairan pemilik',
+    withdrawal: 'Penarikan',
+    withdrawal_reversal: 'Penarikan kembali',
+    bonus_payout: 'Bonus kreator',
+    campaign_hold: 'Kampanye',
+    campaign_refund: 'Refund kampanye',
+    promotion: 'Promosi',
+    promotion_refund: 'Refund promosi',
+  },
+  explanations: {
+    topup: 'Dibayar lewat halaman pembayaran platform.',
+    settlement: 'Platform menyetorkan pendapatan agensi Anda ke saldo.',
+    owner_payout: 'Platform mencairkan dana ini dari saldo ke rekening Anda.',
+    withdrawal: 'Anda menyetujui permintaan kreator.',
+    withdrawal_reversal: 'Transfer ke kreator gagal, jadi dananya kembali.',
+    bonus_payout: 'Anda membayar bonus bulanan kreator.',
+    campaign_hold: 'Imbalan dan biaya platform ditahan saat kampanye diterbitkan.',
+    campaign_refund: 'Imbalan yang tidak terpakai kembali saat kampanye ditutup.',
+    promotion: 'Dipotong saat banner diajukan untuk ditinjau.',
+    promotion_refund: 'Banner ditolak atau dibatalkan, jadi biayanya kembali.',
+  },
+  statuses: { pending: 'Menunggu', success: 'Berhasil', failed: 'Gagal' },
+  filters: {
+    type: 'Jenis',
+    month: 'Bulan',
+    status: 'Status',
+    allMonths: 'Semua bulan',
+    allStatuses: 'Semua status',
+    types: {
+      topup: 'Isi saldo',
+      withdrawal: 'Penarikan',
+      campaign: 'Kampanye',
+      promotion: 'Promosi',
+      settlement: 'Setoran platform',
+      owner_payout: 'Pencairan pemilik',
+    },
+  },
+  empty: {
+    title: 'Belum ada transaksi',
+    description:
+      'Isi saldo untuk membayar kreator dan menjalankan kampanye. Setiap rupiah yang masuk dan keluar tercatat di sini.',
+  },
+  noMatches: {
+    title: 'Tidak ada transaksi yang cocok',
+    description: 'Coba jenis, bulan, atau status lain.',
+    clear: 'Hapus filter',
+  },
+  detail: {
+    title: 'Transaksi',
+    label: 'Keterangan',
+    time: 'Waktu',
+    reference: 'Nomor referensi',
+    platformCause: 'Dikirim oleh platform',
+    causes: {
+      WithdrawalDetail: 'Lihat penarikan',
+      CampaignDetail: 'Lihat kampanye',
+      PromotionDetail: 'Lihat promosi',
+    },
+  },
+  topUp: {
+    amount: 'Nominal',
+    limits: '{{minimum, rupiah}} sampai {{maximum, rupiah}} per transaksi.',
+    presets: 'Pilihan nominal',
+    payable: 'Anda membayar',
+    balanceAfter: 'Saldo setelahnya',
+    explanation:
+      'Anda membayar di halaman pembayaran platform. Saldo bertambah begitu platform mengonfirmasi, meski Sanggar ditutup.',
+    submit: 'Lanjut ke pembayaran',
+    pinTitle: 'Mulai isi saldo',
+    pinDescription: 'Halaman pembayaran platform akan terbuka.',
+    continue: 'Buka halaman pembayaran',
+    again: 'Isi saldo lagi',
+    pendingNotice: 'Ada isi saldo yang menunggu pembayaran.',
+    view: 'Lihat',
+    outcomes: {
+      pending: 'Menunggu pembayaran Anda sampai {{time}}. Status diperbarui otomatis.',
+      success: 'Pembayaran diterima dan sudah masuk ke saldo.',
+      declined: 'Pembayaran tidak berhasil. Saldo Anda tidak berubah.',
+      expired:
+        'Batas waktu pembayaran habis. Jika Anda sudah membayar, saldo bertambah begitu platform mengonfirmasi.',
+      amount_mismatch:
+        'Platform menerima {{amount}}. Nominalnya tidak sesuai, jadi saldo belum bertambah. Hubungi platform dengan nomor referensi di atas.',
+      checkout_unavailable:
+        'Halaman pembayaran platform tidak bisa dibuka. Tidak ada dana yang terpotong.',
+    },
+  },
+  cashFlow: {
+    title: 'Arus kas',
+    change: 'Selisih · {{month}}',
+    opening: 'Saldo awal',
+    inflow: 'Kas masuk',
+    outflow: 'Kas keluar',
+    closing: 'Saldo akhir',
+    none: 'Tidak ada pada bulan ini.',
+    openHistory: 'Lihat transaksi',
+  },
+  errors: { checkout_not_configured: 'Isi saldo belum disiapkan di server ini.' },
+}

@@ -1,0 +1,27 @@
+import { Image } from 'expo-image'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { BANNER_ASPECT_RATIO } from '@/services/image-service'
+
+type Props = { imageUrl: string | null | undefined; label?: string; children?: ReactNode }
+
+/** A box in the banner's proportions. `children` are centred on it. */
+export function BannerPicture({ imageUrl, label = '', children }: Props) {
+  return (
+    <View
+      className="w-full items-center justify-center bg-surfaceMuted"
+      style={{ aspectRatio: BANNER_ASPECT_RATIO }}
+    >
+      {imageUrl ? (
+        <Image
+          source={imageUrl}
+          recyclingKey={imageUrl}
+          accessible={label !== ''}
+          accessibilityLabel={label}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {children}
+    </View>
+  )
+}

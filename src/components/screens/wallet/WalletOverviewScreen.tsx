@@ -1,0 +1,82 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { TransactionFilters } from '@/api/wallet'
+import { QueryContent } from '@/components/features/common/QueryContent'
+import { WalletExportButton } from '@/components/features/exports/WalletExportButton'
+import { HistoryFilters } from '@/components/features/wallet/HistoryFilters'
+import { HistoryRow } from '@/components/features/wallet/HistoryRow'
+import { PendingTopUpNotice } from '@/components/features/wallet/PendingTopUpNotice'
+import { WalletBalance } from '@/components/features/wallet/WalletBalance'
+import { Button } from '@/components/primitives/Button'
+import { EmptyState } from '@/components/primitives/EmptyState'
+import { CardSkeleton } from '@/components/primitives/Skeleton'
+import { PagedList } from '@/components/sections/PagedList'
+import { ScreenFrame } from '@/components/sections/ScreenFrame'
+import { useTransactionHistory, useWalletSummary } from '@/hooks/wallet'
+import { formatDayLabel } from '@/lib/dates'
+import type { ScreenProps } from '@/navigation/types'
+
+const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/
+
+export function WalletOverviewScreen({ route, navigation }: ScreenProps<'Wallet'>) {
+  const { t } = useTranslation()
+  // The month is a route parameter, so that another screen can open the history of one.
+  const month = route.params?.month?.match(MONTH_PATTERN)?.[0]
+  const [otherFilters, setOtherFilters] = useState<TransactionFilters>({})
+  const filters = { ...otherFilters, month }
+  const summary = useWalletSummary()
+  const history = useTransactionHistory(filters)
+  const pendingTopUp = history.data?.find((transaction) => transaction.status === 'pending')
+  const isFiltered = Object.values(filters).some(Boolean)
+  // When nothing has loaded, the list's error or offline state speaks for the whole screen.
+  const isBalanceShown =
+    summary.data !== undefined || history.data !== undefined || summary.isFetching
+
+  function changeFilters(newFilters: TransactionFilters): void {
+    setOtherFilters(newFilters)
+    navigation.setParams({ month: newFilters.month })
+  }
+
+  return (
+    <ScreenFrame
+      title={t('common.menu.Wallet')}
+      query={summary}
+      actions={<WalletExportButton month={month} />}
+    >
+      <PagedList
+        query={history}
+        getKey={(transaction) => transaction.id}
+        getSectionLabel={(transaction) => formatDayLabel(transaction.createdAt)}
+        renderItem={(transaction) => <HistoryRow transaction={transaction} />}
+        header={
+          <>
+            {isBalanceShown && (
+              <QueryContent query={summary} skeleton={<CardSkeleton lineCount={2} />}>
+                {(data) => <WalletBalance summary={data} />}
+              </QueryContent>
+            )}
+            {pendingTopUp && <PendingTopUpNotice id={pendingTopUp.id} />}
+            <HistoryFilters filters={filters} onChange={changeFilters} />
+          </>
+        }
+        empty={
+          isFiltered ? (
+            <EmptyState
+              icon="filter"
+              title={t('wallet.noMatches.title')}
+              description={t('wallet.noMatches.description')}
+            >
+              <Button label={t('wallet.noMatches.clear')} onPress={() => changeFilters({})} />
+            </EmptyState>
+          ) : (
+            <EmptyState
+              icon="credit-card"
+              title={t('wallet.empty.title')}
+              description={t('wallet.empty.description')}
+            />
+          )
+        }
+      />
+    </ScreenFrame>
+  )
+}
