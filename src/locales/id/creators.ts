@@ -72,7 +72,7 @@ export const creatorsTexts: typeof english = {
     },
     enable: {
       notice_one: 'UGC mati untuk kreator nonaktif Anda.',
-      notice_other: 'UGC mati untuk semua kreator nonaktif.',
+      notice_other: 'UGC mati untuk seluruh {{count, integer}} kreator nonaktif.',
       action: 'Nyalakan',
       title: 'Nyalakan UGC untuk semua kreator nonaktif?',
       description: 'Mereka bisa kembali mengirim konten ke kampanye Anda.',
