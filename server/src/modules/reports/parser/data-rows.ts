@@ -7,6 +7,7 @@ import type { Cell, SheetRow } from './sheet.js'
 import type { ReportField } from './types.js'
 
 const TOTAL_LABEL = /^(?:(?:grand |sub[ -]?)?totals?|jumlah|sum)(?:$|[ :(])/i
+const HANDLE_SHAPE = /^(?:@\s*)?[\p{L}\p{N}._-]+$/u
 const VALUE_FIELDS: ReportField[] = ['diamonds', 'duration', 'validDays']
 
 export function getFieldCell(table: Table, row: SheetRow, field: ReportField): Cell {
@@ -20,7 +21,7 @@ function isTextRow(table: Table, row: SheetRow): boolean {
   const valueCells = VALUE_FIELDS.map((field) => getFieldCell(table, row, field))
   if (valueCells.every(isBlankCell)) {
     // A handle without values is a data row with missing values. A sentence is not a handle.
-    return isBlankCell(handleText) || /^#|[\s:]/.test(handleText.replace(/^@\s*/, ''))
+    return isBlankCell(handleText) || !HANDLE_SHAPE.test(handleText)
   }
   if (typeof parseCount(valueCells[0]) === 'number') return false
   const diamondsHeader = table.headers[table.mapping.columns.diamonds ?? -1]

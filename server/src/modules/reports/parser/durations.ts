@@ -64,7 +64,7 @@ function parseDurationText(text: string, unit: DurationUnit): NumberResult {
     if (unit === 'minutes' && seconds === undefined) return 'ambiguous'
     return checkCount(Number(hours) * 60 + Number(minutes))
   }
-  if (/[a-z]/.test(text)) return parseQuantities(text)
+  if (/[a-z]/.test(text) && parseNumber(text) === null) return parseQuantities(text)
   // Without a unit, `1.250` may be 1.25 hours or 1,250 minutes.
   if (unit === 'assumedHours' && hasAmbiguousSeparator(text)) return 'ambiguous'
   const totalSeconds = parseSeconds(text, getUnitSeconds(unit))

@@ -12,7 +12,9 @@ export const MAX_CELL_VALUE = 2 ** 31 - 1
 /** Longer headers, samples and display names are truncated. */
 export const MAX_TEXT_LENGTH = 80
 
-export const PARSE_TIMEOUT_MS = 90_000
-export const MAX_WORKER_HEAP_MEGABYTES = 768
-export const MAX_WORKER_COUNT = 2
-export const MAX_QUEUED_PARSE_COUNT = 32
+export const WORKER_LIMITS = {
+  timeoutMs: 90_000,
+  maxHeapMegabytes: 768,
+  maxWorkerCount: 2,
+  maxQueuedCount: 32,
+}

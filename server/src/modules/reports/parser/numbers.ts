@@ -9,6 +9,7 @@ const MAX_NUMBER_LENGTH = 64
 const NEGATIVE = /^[-−–] ?(.+)$|^\((.+)\)$|^(.+)-$/
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\1)*\d{3}$/
 const DECIMAL = /^(.*)([.,])(\d+)$/
+const SCIENTIFIC = /^\d(?:[.,](\d+))?e([+-]?\d{1,2})$/
 const COUNT_UNIT = / ?(?:diamonds?|berlian|💎|days?|d|hari)$/u
 
 /** Whether `text`, such as `1.250`, is valid both as a grouped integer and as a decimal. */
@@ -21,10 +22,16 @@ function parseInteger(text: string): number | null {
   return GROUPED_INTEGER.test(text) ? Number(text.replace(/\D/g, '')) : null
 }
 
+/** Accepts `1.2000e+04` but not `1.2e+04`, whose last digits may have been rounded away. */
+function parseScientific(text: string): number | null {
+  const [, fraction = '', exponent] = SCIENTIFIC.exec(text) ?? []
+  return fraction.length >= Number(exponent) ? Number(text.replace(',', '.')) : null
+}
+
 /** Parses an unsigned number in either convention. `1.250` and `1,250` are read as 1250. */
 export function parseNumber(text: string): number | null {
-  const integer = parseInteger(text)
-  if (integer !== null) return integer
+  const value = parseInteger(text) ?? parseScientific(text)
+  if (value !== null) return value
   const [, wholeText = '', separator, fraction] = DECIMAL.exec(text) ?? []
   if (!separator || wholeText.includes(separator)) return null
   const whole = parseInteger(wholeText || '0')

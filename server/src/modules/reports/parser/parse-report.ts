@@ -1,20 +1,30 @@
-import {
-  MAX_QUEUED_PARSE_COUNT,
-  MAX_WORKER_COUNT,
-  MAX_WORKER_HEAP_MEGABYTES,
-  PARSE_TIMEOUT_MS,
-} from './limits.js'
-import { ParserPool } from './parser-pool.js'
+import { ApiError } from '../../../http/errors.js'
+import { getWorkerUrl, WorkerPool } from '../../../lib/worker-pool.js'
+import { fileErrors } from './file-errors.js'
+import { WORKER_LIMITS } from './limits.js'
 import type { ParsedReport, ParseRequest } from './types.js'
+import type { WorkerResponse } from './worker.js'
 
-const pool = new ParserPool({
-  maxWorkerCount: MAX_WORKER_COUNT,
-  maxQueuedCount: MAX_QUEUED_PARSE_COUNT,
-  maxHeapMegabytes: MAX_WORKER_HEAP_MEGABYTES,
-  timeoutMs: PARSE_TIMEOUT_MS,
-})
+type ReportParser = (request: ParseRequest) => Promise<ParsedReport>
+
+export function createReportParser(limits: typeof WORKER_LIMITS): ReportParser {
+  const errorFactories = {
+    queueFull: () => new ApiError(503, 'report_parser_busy', 'Too many files are being read.'),
+    timeout: () => fileErrors.timeout(limits.timeoutMs / 1_000),
+    outOfMemory: () => fileErrors.outOfMemory(limits.maxHeapMegabytes),
+  }
+  const pool = new WorkerPool<ParseRequest, string>({
+    ...limits,
+    url: getWorkerUrl(import.meta.url),
+    createError: (cause) => errorFactories[cause](),
+  })
+  return async (request) => {
+    const response = JSON.parse(await pool.runTask(request)) as WorkerResponse
+    if ('report' in response) return response.report
+    const { status, code, message, details } = response.error
+    throw new ApiError(status, code, message, details)
+  }
+}
 
 /** Parses a CSV or XLSX report in a worker thread. Rejects with an `ApiError` if it is refused. */
-export function parseReport(request: ParseRequest): Promise<ParsedReport> {
-  return pool.parseReport(request)
-}
+export const parseReport = createReportParser(WORKER_LIMITS)

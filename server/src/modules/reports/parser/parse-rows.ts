@@ -42,10 +42,10 @@ function parseRow(table: Table, row: SheetRow, unit: DurationUnit, periods: Peri
 
   const { handle, isUnreadable } = parseHandle(getCell('handle'))
   if (isUnreadable) addProblem('handle', 'unreadable')
+  if (periods.get(getCell('period')) === null) addProblem('period', 'unreadable')
   const diamonds = readNumber('diamonds', parseCount)
   const liveMinutes = readNumber('duration', (cell) => parseDuration(cell, unit))
   const validDays = readNumber('validDays', parseCount)
-  if (periods.get(getCell('period')) === null) addProblem('period', 'unreadable')
 
   const nameCell = getCell('displayName')
   return {
