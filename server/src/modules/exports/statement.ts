@@ -87,7 +87,7 @@ function describeNextLevel({ nextLevel }: BonusDetail, texts: ExportTexts): Stat
     { label: texts.diamonds, target: nextLevel.minDiamonds, shortfall: diamonds },
     // Rounded up, so that a missing minute does not read as 0 hours.
     { label: texts.hours, target: nextLevel.minHours, shortfall: Math.ceil(liveMinutes / 6) / 10 },
-    { label: texts.validDays, target: nextLevel.minValidDays, shortfall: validDays },
+    { label: texts.validDays, target: nextLevel.minValidDays ?? 0, shortfall: validDays },
   ]
   return {
     title: texts.nextLevel(nextLevel.level, formatRupiah(nextLevel.bonusIdr)),

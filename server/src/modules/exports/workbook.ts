@@ -67,7 +67,7 @@ function getAlignment(format: Format): 'left' | 'right' {
 
 function createTitleRows(title: string, letterhead: Letterhead): Row[] {
   const { agencyName, periodText, issuedText, notice } = letterhead
-  const createRow = (text: string, style: Partial<CellObject>): Row => [
+  const createRow = (text: string, style: Omit<CellObject, 'value' | 'type'>): Row => [
     { ...createCell(text, 'text'), ...style },
   ]
   return [

@@ -9,8 +9,12 @@ const CORRUPT_CHARACTER = /[\p{Cc}\p{Cs}\ufffd]/u
 
 export function parseExternalId(cell: Cell): string | null {
   if (typeof cell === 'number' && cell > MAX_EXACT_NUMBER) return null
-  const text = getCellText(cell)
-  return /^\d{15,20}$/.test(text) && !ROUNDED_ID.test(text) ? text : null
+  const [, id, zeroFraction] = /^(\d{15,20})(\.0+)?$/.exec(getCellText(cell)) ?? []
+  if (id === undefined || ROUNDED_ID.test(id)) return null
+  // A fraction suggests a floating-point origin, which is ruled out if no double equals the id.
+  const mayBeRounded =
+    zeroFraction && !Number.isSafeInteger(Number(id)) && BigInt(Number(id)) === BigInt(id)
+  return mayBeRounded ? null : id
 }
 
 /** `handle` is null for a blank cell and for an unreadable one. */

@@ -5,7 +5,7 @@ import { fileErrors } from './file-errors.js'
 import type { Table } from './find-table.js'
 import { isHourHeader } from './headers.js'
 import { parseExternalId, parseHandle } from './identifiers.js'
-import { MAX_ROW_COUNT } from './limits.js'
+import { HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT } from './limits.js'
 import { parseCount, type NumberResult } from './numbers.js'
 import { mergePeriods, parsePeriod, type DateRange } from './periods.js'
 import { countFilledCells, getDisplayText, isBlankCell, type Cell, type SheetRow } from './sheet.js'
@@ -19,8 +19,13 @@ function getDurationUnit({ mapping, headers }: Table): DurationUnit {
 }
 
 /** An unquoted `12,000` in a comma-separated row shifts every later value by one column. */
-function hasShiftedCells(table: Table, row: SheetRow): boolean {
-  return table.sheet.format === 'csv' && countFilledCells(row.cells.slice(table.headers.length)) > 0
+function hasShiftedCells({ sheet, headers, rows }: Table, { cells }: SheetRow): boolean {
+  if (sheet.format !== 'csv' || cells.length <= headers.length) return false
+  // Empty extra cells are harmless only if every row ends with them.
+  return (
+    countFilledCells(cells.slice(headers.length)) > 0 ||
+    rows.slice(0, HEADER_SEARCH_ROW_COUNT).some((row) => row.cells.length === cells.length - 1)
+  )
 }
 
 function parseRow(table: Table, row: SheetRow, unit: DurationUnit, periods: Periods): ParsedRow {
