@@ -37,6 +37,11 @@ export class WorkerPool<Task, Result> {
     }
   }
 
+  /** Starts an idle worker, so that the next task does not wait for its modules to load. */
+  startWorker(): void {
+    this.addIdleWorker(this.createWorker())
+  }
+
   private async acquireSlot(): Promise<void> {
     if (this.activeCount < this.options.maxWorkerCount) {
       this.activeCount += 1
@@ -60,11 +65,9 @@ export class WorkerPool<Task, Result> {
     return worker.on('error', () => this.idleWorkers.delete(worker))
   }
 
-  private releaseWorker(worker: Worker, isReusable: boolean): void {
-    if (!isReusable) void worker.terminate()
-    const idleWorker = isReusable ? worker : this.createWorker()
-    idleWorker.unref()
-    this.idleWorkers.add(idleWorker)
+  private addIdleWorker(worker: Worker): void {
+    worker.unref()
+    this.idleWorkers.add(worker)
   }
 
   private async runInWorker(task: Task): Promise<Result> {
@@ -76,7 +79,12 @@ export class WorkerPool<Task, Result> {
       worker.ref()
       worker.postMessage(task)
       const [result] = await once(worker, 'message', { signal })
-      this.releaseWorker(worker, performance.now() - startTime <= MAX_REUSE_DURATION_MS)
+      if (performance.now() - startTime <= MAX_REUSE_DURATION_MS) {
+        this.addIdleWorker(worker)
+      } else {
+        void worker.terminate()
+        this.startWorker()
+      }
       return result
     } catch (error) {
       await worker.terminate()

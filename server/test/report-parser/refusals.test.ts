@@ -109,12 +109,12 @@ describe('worker limits', () => {
   const request = { content: createCsv(1), knownMappings: {} }
 
   test('a parse past the timeout is refused', async () => {
-    const parseReport = createReportParser({ ...WORKER_LIMITS, timeoutMs: 1 })
+    const { parseReport } = createReportParser({ ...WORKER_LIMITS, timeoutMs: 1 })
     await expect(parseReport(request)).rejects.toMatchObject({ code: 'report_parse_timeout' })
   })
 
   test('a parse past the heap limit is refused, and the next file is read', async () => {
-    const parseReport = createReportParser({
+    const { parseReport } = createReportParser({
       ...WORKER_LIMITS,
       maxHeapMegabytes: 64,
       maxWorkerCount: 1,
@@ -127,7 +127,7 @@ describe('worker limits', () => {
   })
 
   test('files wait for a worker until the queue is full', async () => {
-    const parseReport = createReportParser({
+    const { parseReport } = createReportParser({
       ...WORKER_LIMITS,
       maxWorkerCount: 1,
       maxQueuedCount: 1,

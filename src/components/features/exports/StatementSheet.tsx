@@ -11,6 +11,7 @@ import { Sheet } from '@/components/primitives/Sheet'
 import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { useStatementText } from '@/hooks/exports'
+import { showToast } from '@/lib/toast'
 import { useServices } from '@/services/services'
 import { useIsOffline } from '@/stores/connectivity'
 
@@ -43,8 +44,12 @@ export function StatementSheet({
   async function shareText(): Promise<void> {
     if (!query.data) return
     // On iOS the share sheet is presented from this modal, so the modal closes after it.
-    await share.shareText(query.data.text)
+    const isShared = await share.shareText(query.data.text).then(
+      () => true,
+      () => false,
+    )
     onClose()
+    if (!isShared) showToast({ tone: 'error', message: t('errors.unexpected') })
   }
 
   return (

@@ -5,7 +5,12 @@ import { WORKER_LIMITS } from './limits.js'
 import type { ParsedReport, ParseRequest } from './types.js'
 import type { WorkerResponse } from './worker.js'
 
-type ReportParser = (request: ParseRequest) => Promise<ParsedReport>
+type ReportParser = {
+  /** Parses a CSV or XLSX report in a worker thread. Rejects with an `ApiError` if it is refused. */
+  parseReport: (request: ParseRequest) => Promise<ParsedReport>
+  /** Call it at start-up, so that the first import does not wait for a worker to start. */
+  startParserWorker: () => void
+}
 
 export function createReportParser(limits: typeof WORKER_LIMITS): ReportParser {
   const errorFactories = {
@@ -18,13 +23,13 @@ export function createReportParser(limits: typeof WORKER_LIMITS): ReportParser {
     url: getWorkerUrl(import.meta.url),
     createError: (cause) => errorFactories[cause](),
   })
-  return async (request) => {
+  async function parseReport(request: ParseRequest): Promise<ParsedReport> {
     const response = JSON.parse(await pool.runTask(request)) as WorkerResponse
     if ('report' in response) return response.report
     const { status, code, message, details } = response.error
     throw new ApiError(status, code, message, details)
   }
+  return { parseReport, startParserWorker: () => pool.startWorker() }
 }
 
-/** Parses a CSV or XLSX report in a worker thread. Rejects with an `ApiError` if it is refused. */
-export const parseReport = createReportParser(WORKER_LIMITS)
+export const { parseReport, startParserWorker } = createReportParser(WORKER_LIMITS)

@@ -1,47 +1,40 @@
 import { buffer } from 'node:stream/consumers'
-import { promisify } from 'node:util'
-import yauzl, { type Entry, type Options, type ZipFile } from 'yauzl'
+import { constants, inflateRawSync } from 'node:zlib'
+import yauzl, { type Entry, type ZipFile } from 'yauzl'
 import { fileErrors } from './file-errors.js'
 import { MAX_ARCHIVE_ENTRY_COUNT, MAX_UNPACKED_BYTES } from './limits.js'
 
 export type WorkbookPart = { path: string; content: Buffer }
 
-const openArchive = promisify<Buffer, Options, ZipFile>(yauzl.fromBuffer)
-
-function listEntries(archive: ZipFile): Promise<Entry[]> {
-  const entries: Entry[] = []
-  return new Promise((resolve, reject) => {
-    archive
-      .on('entry', (entry: Entry) => {
-        entries.push(entry)
-        archive.readEntry()
-      })
-      .on('end', () => resolve(entries))
-      .on('error', reject)
-      .readEntry()
-  })
+/** Throws as soon as the entry inflates past the size that it declares. */
+async function readEntry(archive: ZipFile, entry: Entry): Promise<Buffer> {
+  const data = await buffer(await archive.openReadStreamPromise(entry, { decodeFileData: false }))
+  if (!entry.isCompressed()) return data
+  // One output chunk of the declared size avoids both a stream's round trips and a final copy.
+  const chunkSize = Math.max(entry.uncompressedSize + 1, constants.Z_MIN_CHUNK)
+  return inflateRawSync(data, { chunkSize, maxOutputLength: chunkSize })
 }
 
-/**
- * Returns the XML parts of an XLSX archive. The declared sizes are checked against
- * `MAX_UNPACKED_BYTES` first, and yauzl aborts an entry that inflates past its declared size.
- */
+/** Returns the XML parts of an XLSX archive, within `MAX_UNPACKED_BYTES`. */
 export async function unpackWorkbook(content: Buffer): Promise<WorkbookPart[]> {
-  const archive = await openArchive(content, { lazyEntries: true, validateEntrySizes: true })
+  const archive = await yauzl.fromBufferPromise(content)
   if (archive.entryCount > MAX_ARCHIVE_ENTRY_COUNT) throw fileErrors.unsupportedFormat()
-  const entries = await listEntries(archive)
+  const entries: Entry[] = []
+  for await (const entry of archive.eachEntry()) entries.push(entry)
 
-  const unpackedBytes = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0)
-  if (unpackedBytes > MAX_UNPACKED_BYTES) throw fileErrors.unpackedTooLarge()
+  // Entries may share compressed data, so that counts too.
+  const sizes = entries.map((entry) => Math.max(entry.uncompressedSize, entry.compressedSize))
+  if (sizes.reduce((sum, size) => sum + size, 0) > MAX_UNPACKED_BYTES) {
+    throw fileErrors.unpackedTooLarge()
+  }
   if (entries.some((entry) => entry.isEncrypted())) throw fileErrors.passwordProtected()
   if (!entries.some((entry) => /^xl\/workbook\d*\.xml$/i.test(entry.fileName))) {
     throw fileErrors.unsupportedFormat()
   }
 
-  const openEntry = promisify<Entry, NodeJS.ReadableStream>(archive.openReadStream.bind(archive))
   const parts: WorkbookPart[] = []
   for (const entry of entries.filter(({ fileName }) => /\.(?:xml|rels)$/i.test(fileName))) {
-    parts.push({ path: entry.fileName, content: await buffer(await openEntry(entry)) })
+    parts.push({ path: entry.fileName, content: await readEntry(archive, entry) })
   }
   return parts
 }
