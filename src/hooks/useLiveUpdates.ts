@@ -1,6 +1,27 @@
+import { useEffect, useState } from 'react'
+import { createInvalidationQueue } from '@/api/invalidation-queue'
+import { useServices } from '@/services/services'
+import { applyLeaderboardUpdate } from './events'
+import { usePushRegistration } from './push'
+import { usePushTaps } from './usePushTaps'
 import { useSocketConnection } from './useSocketConnection'
+import { useSocketEvent } from './useSocketEvent'
+
+const WITHDRAWAL_PREFIXES = ['/withdrawals', '/creators', '/home', '/badges']
 
 /** Connects the socket and push notifications for as long as an owner is signed in. */
 export function useLiveUpdates(): void {
+  const { push } = useServices()
+  const [queue] = useState(createInvalidationQueue)
   useSocketConnection()
+  usePushRegistration()
+  usePushTaps()
+
+  useSocketEvent('leaderboard:update', applyLeaderboardUpdate)
+  useSocketEvent('withdrawal:new', () => queue.addPrefixes(WITHDRAWAL_PREFIXES))
+  // A notification can concern any record. Only the visible screen's queries refetch.
+  useSocketEvent('notification:new', () => queue.addPrefixes(['/']))
+  useSocketEvent('sync:required', () => queue.addPrefixes(['/']))
+  useEffect(() => push.onReceive(() => queue.addPrefixes(['/'])), [push, queue])
+  useEffect(() => queue.clear, [queue])
 }

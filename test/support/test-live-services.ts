@@ -1,10 +1,31 @@
 import { EventEmitter } from 'node:events'
 import type { SocketEvents } from '@/api/types'
-import type { PushService } from '@/services/push-service'
+import type { OpenHandler, PushPermission, PushService } from '@/services/push-service'
 import type { ConnectionOptions, SocketService } from '@/services/socket-service'
 
-export function createTestPushService(): PushService {
-  return {}
+export type TestPushService = PushService & {
+  /** Taps a push message. As on a cold start, the tap waits for a subscriber. */
+  tapMessage: OpenHandler
+}
+
+export function createTestPushService(permission: PushPermission = 'requestable'): TestPushService {
+  const pendingTaps: Parameters<OpenHandler>[] = []
+  let openHandler: OpenHandler | undefined
+  return {
+    getPermission: async () => permission,
+    requestPermission: jest.fn(async () => (permission = 'granted')),
+    openSettings: jest.fn(async () => {}),
+    register: async () => ({ token: 'device-token', platform: 'ios' }),
+    unregister: jest.fn(async () => {}),
+    onTokenChange: () => () => {},
+    onReceive: () => () => {},
+    onOpen(handler) {
+      openHandler = handler
+      for (const tap of pendingTaps.splice(0)) handler(...tap)
+      return () => (openHandler = undefined)
+    },
+    tapMessage: (...tap) => (openHandler ? openHandler(...tap) : void pendingTaps.push(tap)),
+  }
 }
 
 export type TestSocketService = SocketService & {

@@ -1,9 +1,28 @@
+import { EditEventScreen } from '@/components/screens/events/EditEventScreen'
+import { EventDetailScreen } from '@/components/screens/events/EventDetailScreen'
+import { EventRankingScreen } from '@/components/screens/events/EventRankingScreen'
+import { EventsScreen } from '@/components/screens/events/EventsScreen'
+import { NewEventScreen } from '@/components/screens/events/NewEventScreen'
+import { InboxScreen } from '@/components/screens/notifications/InboxScreen'
+import { NotificationDetailScreen } from '@/components/screens/notifications/NotificationDetailScreen'
 import type { RouteDefinition } from '@/navigation/types'
 
 export type EventsParams = {
   Events: undefined
+  NewEvent: undefined
   EventDetail: { id: string }
+  EditEvent: { id: string }
+  EventRanking: { id: string }
   Notifications: undefined
+  NotificationDetail: { id: string }
 }
 
-export const eventsRoutes: RouteDefinition[] = []
+export const eventsRoutes: RouteDefinition[] = [
+  { name: 'Events', path: 'events', component: EventsScreen },
+  { name: 'NewEvent', path: 'events/new', component: NewEventScreen },
+  { name: 'EventDetail', path: 'events/:id', component: EventDetailScreen },
+  { name: 'EditEvent', path: 'events/:id/edit', component: EditEventScreen },
+  { name: 'EventRanking', path: 'events/:id/ranking', component: EventRankingScreen },
+  { name: 'Notifications', path: 'notifications', component: InboxScreen },
+  { name: 'NotificationDetail', path: 'notifications/:id', component: NotificationDetailScreen },
+]

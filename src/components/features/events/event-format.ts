@@ -1,0 +1,57 @@
+import i18next from 'i18next'
+import type { EventDetail, EventMetric, EventSummary } from '@/api/events'
+import { formatDate, formatDateTime } from '@/lib/dates'
+import { formatCountdown, formatDecimal } from '@/lib/format'
+
+const SHARED_ENTRY_COUNT = 10
+
+const padNumber = (value: number): string => String(value).padStart(2, '0')
+
+/** `128.950` for diamonds, `19,98 h` for hours. */
+export function formatScore(value: number, metric: EventMetric): string {
+  const text = formatDecimal(value)
+  return metric === 'hours' ? i18next.t('events.hoursValue', { value: text }) : text
+}
+
+/** `4d 06h`, `6h 05m`, and `14:59` in the last hour. */
+export function formatRemainingTime(seconds: number): string {
+  const days = Math.floor(seconds / 86_400)
+  const hours = Math.floor(seconds / 3600) % 24
+  const minutes = Math.floor(seconds / 60) % 60
+  if (days > 0) return i18next.t('events.countdown.days', { days, hours: padNumber(hours) })
+  if (hours > 0) return i18next.t('events.countdown.hours', { hours, minutes: padNumber(minutes) })
+  return formatCountdown(seconds)
+}
+
+export function formatPeriod({ startAt, endAt }: Pick<EventSummary, 'startAt' | 'endAt'>): string {
+  return `${formatDate(startAt)} – ${formatDate(endAt)}`
+}
+
+export function findPrize(event: Pick<EventSummary, 'prizes'>, rank: number): string | undefined {
+  return event.prizes.find((tier) => tier.rank === rank)?.prize
+}
+
+/** The top of the board with every winner, or the prizes while nobody has scored. */
+export function createShareText(event: EventDetail, agencyName: string): string {
+  const entryLines = event.entries
+    .filter(({ rank }) => rank <= SHARED_ENTRY_COUNT || findPrize(event, rank))
+    .map(({ rank, displayName, handle, value }) =>
+      [
+        `${rank}. ${displayName} (@${handle})`,
+        formatScore(value, event.metric),
+        findPrize(event, rank),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    )
+  const prizeLines = event.prizes.map(({ rank, prize }) => `${rank}. ${prize}`)
+  const heading = event.status === 'finished' ? 'results' : 'standings'
+  return [
+    `${event.name} · ${agencyName}`,
+    `${i18next.t(`events.goals.${event.metric}`)} · ${formatDateTime(event.startAt)} – ${formatDateTime(event.endAt)}`,
+    '',
+    ...(entryLines.length > 0
+      ? [i18next.t(`events.share.${heading}`), ...entryLines]
+      : [i18next.t('events.prizes'), ...prizeLines]),
+  ].join('\n')
+}

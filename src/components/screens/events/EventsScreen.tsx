@@ -1,0 +1,59 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import type { EventStatus } from '@/api/events'
+import { WriteButton } from '@/components/features/common/WriteButton'
+import { EventCard } from '@/components/features/events/EventCard'
+import { EmptyState } from '@/components/primitives/EmptyState'
+import { CardSkeleton } from '@/components/primitives/Skeleton'
+import { Tabs } from '@/components/primitives/Tabs'
+import { PagedList } from '@/components/sections/PagedList'
+import { ScreenFrame } from '@/components/sections/ScreenFrame'
+import { useEvents } from '@/hooks/events'
+import { navigateTo } from '@/navigation/navigate'
+
+const STATUSES: EventStatus[] = ['running', 'scheduled', 'finished']
+
+export function EventsScreen() {
+  const { t } = useTranslation()
+  const [status, setStatus] = useState<EventStatus>('running')
+  const events = useEvents(status)
+  return (
+    <ScreenFrame
+      title={t('common.menu.Events')}
+      query={events}
+      footer={
+        <WriteButton
+          label={t('events.new')}
+          icon="plus"
+          variant="accent"
+          size="large"
+          onPress={() => navigateTo('NewEvent')}
+        />
+      }
+    >
+      <PagedList
+        query={events}
+        layout="cards"
+        getKey={(event) => event.id}
+        renderItem={(event) => <EventCard event={event} />}
+        header={
+          <Tabs
+            options={STATUSES.map((value) => ({ value, label: t(`events.statuses.${value}`) }))}
+            value={status}
+            onChange={setStatus}
+          />
+        }
+        skeleton={[0, 1, 2].map((index) => (
+          <CardSkeleton key={index} lineCount={2} />
+        ))}
+        empty={
+          <EmptyState
+            icon="award"
+            title={t(`events.empty.${status}.title`)}
+            description={t(`events.empty.${status}.description`)}
+          />
+        }
+      />
+    </ScreenFrame>
+  )
+}
