@@ -1,0 +1,200 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import type { EventDetail, LeaderboardEntry } from '@/api/events'
+import type { InboxItem } from '@/api/notifications'
+import { invalidateQueries } from '@/api/query-client'
+import * as format from '@/lib/format'
+import { navigationRef } from '@/navigation/navigate'
+import { endSession } from '@/session/session'
+import { usePushPermissionStore } from '@/stores/push'
+import type { InMemoryApi } from '../../dev/in-memory-api'
+import { createTestApi, pressButton, renderApp } from '../support/render-app'
+import { createTestPushService, createTestSocketService } from '../support/test-live-services'
+
+const NAMES = ['Dinda', 'Raka', 'Melati', 'Gilang', 'Nadia', 'Yoga']
+
+function createEntries(values: number[]): LeaderboardEntry[] {
+  return NAMES.map((name, index) => ({ name, value: values[index] ?? 0 }))
+    .sort((first, second) => second.value - first.value)
+    .map(({ name, value }, index) => ({
+      rank: index + 1,
+      creatorId: name,
+      handle: name,
+      displayName: name,
+      value,
+    }))
+}
+
+const EVENT: EventDetail = {
+  id: 'event-1',
+  name: 'January Sprint',
+  metric: 'diamonds',
+  status: 'running',
+  startAt: '2031-01-01T00:00:00Z',
+  endAt: '2031-01-14T06:30:00Z',
+  serverTime: '2031-01-10T00:00:00Z',
+  prizes: [{ rank: 1, prize: 'Ring light' }],
+  sequence: 5,
+  entries: createEntries([90, 80, 70, 60, 50, 40]),
+}
+
+const UPDATE = {
+  eventId: EVENT.id,
+  serverTime: EVENT.serverTime,
+  sequence: 6,
+  entries: createEntries([90, 80, 70, 60, 65, 40]),
+}
+
+const NEWS: InboxItem = {
+  id: 'news-1',
+  kind: 'platform',
+  title: 'Weekend payouts',
+  body: 'They start next week.',
+  targetRoute: '/notifications/news-1',
+  read: false,
+  createdAt: '2027-01-10T05:00:00Z',
+}
+
+let api: InMemoryApi
+let socket: ReturnType<typeof createTestSocketService>
+
+beforeEach(() => {
+  usePushPermissionStore.setState({ permission: null })
+  socket = createTestSocketService()
+  api = createTestApi()
+    .on('get', '/events/{id}', EVENT)
+    .on('get', '/notifications', { items: [], nextCursor: null })
+    .on('get', '/notifications/{id}', NEWS)
+    .on('post', '/notifications/{id}/read', {})
+    .on('put', '/push-device', {})
+})
+
+async function openEvent(): ReturnType<typeof renderApp> {
+  const services = await renderApp({ api, path: '/events/event-1', services: { socket } })
+  await screen.findByLabelText('Rank 5, Nadia, 50')
+  return services
+}
+
+describe('leaderboard', () => {
+  it("counts down by the server's clock", async () => {
+    await openEvent()
+    expect(screen.getByText(/Ends in 4d 06h/)).toBeOnTheScreen()
+  })
+
+  it('renders only the rows that an update changed, without a request', async () => {
+    await openEvent()
+    const getInitials = jest.spyOn(format, 'getInitials')
+    act(() => socket.emit('leaderboard:update', UPDATE))
+    await screen.findByLabelText('Rank 4, Nadia, 65, up 1')
+    expect(getInitials.mock.calls.flat()).toEqual(['Nadia', 'Gilang'])
+    expect(api.listRequests('get', '/events/event-1')).toHaveLength(1)
+  })
+
+  it('ignores an update that arrives after a newer one', async () => {
+    await openEvent()
+    act(() => {
+      socket.emit('leaderboard:update', { ...UPDATE, sequence: 7 })
+      socket.emit('leaderboard:update', { ...UPDATE, entries: EVENT.entries })
+    })
+    await screen.findByLabelText(/Rank 4, Nadia, 65/)
+  })
+
+  it('keeps an update when an older response arrives after it', async () => {
+    await openEvent()
+    let sendResponse = (_event: EventDetail): void => {}
+    api.on('get', '/events/{id}', () => new Promise((resolve) => (sendResponse = resolve)))
+    act(() => void invalidateQueries('/events'))
+    await waitFor(() => expect(api.listRequests('get', '/events/event-1')).toHaveLength(2))
+    act(() => socket.emit('leaderboard:update', UPDATE))
+    sendResponse({ ...EVENT, name: 'Refetched' })
+    await screen.findByText('Refetched')
+    await screen.findByLabelText(/Rank 4, Nadia, 65/)
+  })
+
+  it('shares the standings as text', async () => {
+    const { share } = await openEvent()
+    await pressButton('Share')
+    const expected = expect.stringContaining(
+      'Standings so far\n1. Dinda (@Dinda) · 90 · Ring light',
+    )
+    expect(share.shareText).toHaveBeenCalledWith(expected)
+  })
+})
+
+describe('socket connection', () => {
+  it('refetches the inbox for a new notification', async () => {
+    await renderApp({ api, path: '/notifications', services: { socket } })
+    await screen.findByText('No notifications yet')
+    api.on('get', '/notifications', { items: [NEWS], nextCursor: null })
+    act(() => socket.emit('notification:new', NEWS))
+    await screen.findByText(NEWS.title)
+  })
+
+  it('refetches after a reconnection', async () => {
+    await openEvent()
+    api.on('get', '/events/{id}', { ...EVENT, status: 'finished' })
+    act(() => socket.openConnections.forEach((connection) => connection.onConnect(false)))
+    await screen.findByText('Dinda won. These results are final.')
+  })
+
+  it('closes and leads to Sign in when the server refuses the session', async () => {
+    await openEvent()
+    act(() => socket.openConnections.forEach((connection) => connection.onUnauthenticated()))
+    await screen.findByRole('button', { name: 'Sign in' })
+    expect(socket.openConnections.size).toBe(0)
+  })
+})
+
+describe('push', () => {
+  it('opens and marks a push that launched the app', async () => {
+    const push = createTestPushService('granted')
+    push.tapMessage('/events/event-1', NEWS.id)
+    await renderApp({ api, services: { push } })
+    await screen.findByText(EVENT.name)
+    await waitFor(() =>
+      expect(api.listRequests('post', '/notifications/news-1/read')).toHaveLength(1),
+    )
+  })
+
+  it('holds a tap until the owner has signed in again', async () => {
+    const push = createTestPushService('granted')
+    await renderApp({ api, path: '/notifications', services: { push, socket } })
+    act(() => socket.openConnections.forEach((connection) => connection.onUnauthenticated()))
+    act(() => push.tapMessage('/events/event-1', NEWS.id))
+    fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@example.com')
+    fireEvent.changeText(screen.getByLabelText('Password'), 'password')
+    expect(navigationRef.getCurrentRoute()?.name).toBe('Notifications')
+    await pressButton('Sign in')
+    await screen.findByText(EVENT.name)
+  })
+
+  it('opens the full text for a route that is not allow-listed', async () => {
+    const push = createTestPushService('granted')
+    await renderApp({ api, path: '/notifications', services: { push } })
+    act(() => push.tapMessage('/settings/pin', NEWS.id))
+    await screen.findByText(NEWS.body)
+  })
+
+  it('asks for permission only on request, and then registers the device', async () => {
+    const { push } = await renderApp({ api, path: '/notifications' })
+    await screen.findByText('Know when a creator is waiting')
+    expect(push.requestPermission).not.toHaveBeenCalled()
+    await pressButton('Turn on')
+    const body = { token: 'device-token', platform: 'ios', language: 'en' }
+    await waitFor(() => expect(api.listRequests('put', '/push-device')).toMatchObject([{ body }]))
+  })
+
+  it('offers the system settings when permission is blocked', async () => {
+    const push = createTestPushService('blocked')
+    await renderApp({ api, path: '/settings', services: { push } })
+    await pressButton('Open phone settings')
+    await waitFor(() => expect(push.openSettings).toHaveBeenCalled())
+    expect(api.listRequests('put', '/push-device')).toEqual([])
+  })
+
+  it('invalidates the token and closes the socket at sign-out', async () => {
+    const { push, tokenStore } = await openEvent()
+    await act(() => endSession(tokenStore))
+    expect(push.unregister).toHaveBeenCalledTimes(1)
+    expect(socket.openConnections.size).toBe(0)
+  })
+})
