@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { expect } from 'vitest'
-import type { Context } from '../../src/context.js'
+import type { Database } from '../../src/db/client.js'
 
 /** Each query selects the rows that violate the invariant of its name. */
 const VIOLATION_QUERIES = {
@@ -34,8 +34,8 @@ const VIOLATION_QUERIES = {
     ))`,
 }
 
-export async function expectInvariantsToHold(context: Context): Promise<void> {
+export async function expectInvariantsToHold({ db }: { db: Database }): Promise<void> {
   for (const [invariant, query] of Object.entries(VIOLATION_QUERIES)) {
-    expect((await context.db.execute(query)).rows, invariant).toEqual([])
+    expect((await db.execute(query)).rows, invariant).toEqual([])
   }
 }
