@@ -26,7 +26,7 @@ process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren)
 
 const server = fork('dev/main.ts', {
   cwd: 'server',
-  execArgv: ['--import', 'tsx'],
+  execArgv: ['--import', './dev/register-tsx.js'],
   stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
 })
 superviseChild(server)

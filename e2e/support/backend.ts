@@ -35,7 +35,10 @@ export class Backend {
   ) {}
 
   static async start(): Promise<Backend> {
-    const child = fork('dev/e2e-main.ts', { cwd: 'server', execArgv: ['--import', 'tsx'] })
+    const child = fork('dev/e2e-main.ts', {
+      cwd: 'server',
+      execArgv: ['--import', './dev/register-tsx.js'],
+    })
     const exit = once(child, 'exit')
     const [addresses] = await Promise.race([once(child, 'message'), exit])
     if (!addresses?.apiUrl) throw new Error('The backend exited before it was ready')

@@ -5,6 +5,7 @@ import { expect, test } from './fixtures'
 
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.waitForLoadState('networkidle')
+  await expect(page.getByRole('progressbar', { name: /^(Loading|Memuat)$/ })).toHaveCount(0)
   await page.waitForTimeout(500)
   await page.screenshot({ path: `screenshots/${name}.png` })
 }

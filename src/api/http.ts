@@ -3,7 +3,8 @@ import i18next from 'i18next'
 import { toApiError } from './errors'
 import type { ApiRequest } from './request'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
+const DOWNLOAD_TIMEOUT_MS = 60_000
 
 export const http = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -26,8 +27,8 @@ export async function sendRequest<Result>(
       url: request.path,
       params: request.query,
       data: request.body,
-      responseType: request.isDownload ? 'arraybuffer' : undefined,
-      timeout: isUpload ? 0 : REQUEST_TIMEOUT_MS,
+      ...(request.isDownload && { responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS }),
+      ...(isUpload && { timeout: 0 }),
       headers: {
         'Accept-Language': i18next.language,
         // Without this, axios labels the form as URL-encoded, which Android refuses to send.

@@ -1,4 +1,5 @@
-import { ScrollView, View } from 'react-native'
+import { useRef } from 'react'
+import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native'
 import { Chip } from './Chip'
 import type { ChoiceProps } from './option'
 
@@ -12,14 +13,24 @@ export function ChipGroup<Value>({
   onChange,
   layout = 'scroll',
 }: Props<Value>) {
+  const scrollView = useRef<ScrollView>(null)
+  const { width } = useWindowDimensions()
+
+  /** A screen can open with a choice already made, whose chip may lie beyond the edge. */
+  function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.x + layout.width > width)
+      scrollView.current?.scrollTo({ x: layout.x - width / 3, animated: false })
+  }
+
   const chips = options.map((option) => (
-    <Chip
-      key={String(option.value)}
-      role="radio"
-      label={option.label}
-      isSelected={option.value === value}
-      onPress={() => onChange(option.value)}
-    />
+    <View key={String(option.value)} onLayout={option.value === value ? revealChip : undefined}>
+      <Chip
+        role="radio"
+        label={option.label}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    </View>
   ))
   if (layout === 'wrap') {
     return (
@@ -30,6 +41,7 @@ export function ChipGroup<Value>({
   }
   return (
     <ScrollView
+      ref={scrollView}
       horizontal
       role="radiogroup"
       aria-label={label}

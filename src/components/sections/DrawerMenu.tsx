@@ -98,7 +98,9 @@ export function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
                 icon={icon}
                 isActive={name === activeName}
                 count={counts[name]}
-                onPress={() => navigation.navigate(name)}
+                onPress={() =>
+                  name === activeName ? navigation.closeDrawer() : navigation.navigate(name)
+                }
               />
             ))}
           </View>

@@ -6,6 +6,7 @@ import { WriteButton } from '@/components/features/common/WriteButton'
 import { FirstReportCard } from '@/components/features/home/FirstReportCard'
 import { HomeStats } from '@/components/features/home/HomeStats'
 import { NeedsYou } from '@/components/features/home/NeedsYou'
+import { PushInvitation } from '@/components/features/notifications/PushInvitation'
 import { BannerCarousel } from '@/components/features/promotions/BannerCarousel'
 import { Notice } from '@/components/primitives/Notice'
 import { usePrivateAmounts } from '@/hooks/usePrivateAmounts'
@@ -58,6 +59,7 @@ export function HomeOverview({ summary }: Props) {
         <FirstReportCard />
       )}
       <NeedsYou hasBonusLevels={summary.hasBonusLevels} />
+      <PushInvitation />
       <BannerCarousel />
     </>
   )
