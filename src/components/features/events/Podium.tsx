@@ -42,7 +42,7 @@ const PodiumStep = memo(function PodiumStep(props: StepProps) {
         {...(creatorId ? { name: displayName } : { icon: 'user' })}
         tone={isFirst ? 'accent' : 'neutral'}
       />
-      <Text variant="bodyStrong" numberOfLines={1} className="mt-1">
+      <Text variant="bodyStrong" numberOfLines={2} className="mt-1 text-center">
         {displayName}
       </Text>
       <Text variant="footnote" color="textSecondary" numberOfLines={1}>

@@ -1,7 +1,7 @@
 import i18next from 'i18next'
 import type { EventDetail, EventMetric, EventSummary } from '@/api/events'
 import { formatDate, formatDateTime } from '@/lib/dates'
-import { formatCountdown, formatDecimal } from '@/lib/format'
+import { formatCountdown, formatInteger } from '@/lib/format'
 
 const SHARED_ENTRY_COUNT = 10
 
@@ -9,8 +9,9 @@ const padNumber = (value: number): string => String(value).padStart(2, '0')
 
 /** `128.950` for diamonds, `19,98 h` for hours. */
 export function formatScore(value: number, metric: EventMetric): string {
-  const text = formatDecimal(value)
-  return metric === 'hours' ? i18next.t('events.hoursValue', { value: text }) : text
+  if (metric === 'diamonds') return formatInteger(value)
+  const hundredths = padNumber(Math.round(value * 100) % 100)
+  return i18next.t('events.hoursValue', { value: `${formatInteger(value)},${hundredths}` })
 }
 
 /** `4d 06h`, `6h 05m`, and `14:59` in the last hour. */

@@ -20,6 +20,11 @@ const ICONS: Record<string, IconName> = {
   settings: 'shield',
 }
 
+/** Joins the paragraphs, and keeps `Rp` on the same line as its amount. */
+function createPreviewText(body: string): string {
+  return body.replace(/\s+/g, ' ').replace(/Rp (?=\d)/g, 'Rp\u00A0')
+}
+
 type Props = { item: InboxItem; onPress: () => void }
 
 export function InboxRow({ item, onPress }: Props) {
@@ -31,7 +36,7 @@ export function InboxRow({ item, onPress }: Props) {
     <ListRow
       leading={<Avatar icon={icon} tone={item.read ? 'neutral' : 'accent'} />}
       title={item.title}
-      description={item.body.replace(/\s+/g, ' ')}
+      description={createPreviewText(item.body)}
       valueCaption={time}
       trailing={<View className={`mt-2 size-2 rounded-full ${item.read ? '' : 'bg-accent'}`} />}
       accessibilityLabel={label.filter(Boolean).join(', ')}
