@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { EventStatus } from '@/api/events'
 import { WriteButton } from '@/components/features/common/WriteButton'
-import { EventCard } from '@/components/features/events/EventCard'
+import { EventSummaryCard } from '@/components/features/events/EventSummaryCard'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { Tabs } from '@/components/primitives/Tabs'
@@ -35,7 +35,7 @@ export function EventsScreen() {
         query={events}
         layout="cards"
         getKey={(event) => event.id}
-        renderItem={(event) => <EventCard event={event} />}
+        renderItem={(event) => <EventSummaryCard event={event} />}
         header={
           <Tabs
             options={STATUSES.map((value) => ({ value, label: t(`events.statuses.${value}`) }))}

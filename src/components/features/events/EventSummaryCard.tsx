@@ -13,7 +13,7 @@ import { EventStatusBadge } from './EventStatusBadge'
 
 type Props = { event: EventSummary }
 
-export function EventCard({ event }: Props) {
+export function EventSummaryCard({ event }: Props) {
   const { t } = useTranslation()
   const { name, status, metric, leader, prizes } = event
   const topPrize = prizes[0]?.prize ?? ''
