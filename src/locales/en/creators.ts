@@ -18,7 +18,7 @@ export const creatorsTexts = {
   profile: {
     joined: 'Joined {{date}}',
     availableNet: 'Available to withdraw',
-    payoutAccount: 'Paid to {{bankLabel}}',
+    payoutAccount: 'Payout account {{bankLabel}}',
     overpaid:
       'Overpaid by {{amountIdr, rupiah}}. Withdrawals are blocked until later months make it up.',
     aliases: 'Also reported as {{handles}}',

@@ -35,7 +35,7 @@ export const recapsTexts = {
     diamonds: 'Diamonds',
     liveMinutes: 'Hours',
     validDays: 'Valid days',
-    royalty: 'Royalty · {{diamonds, integer}} × Rp {{rate}}',
+    royalty: 'Royalty · {{diamonds, integer}}\u00A0×\u00A0Rp\u00A0{{rate}}',
     commission: 'Commission · {{percent}}%',
     levelBonus: 'Level {{level}} bonus',
     noBonus: 'Bonus · no level reached',

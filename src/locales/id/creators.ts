@@ -21,7 +21,7 @@ export const creatorsTexts: typeof english = {
   profile: {
     joined: 'Bergabung {{date}}',
     availableNet: 'Dapat ditarik',
-    payoutAccount: 'Dibayarkan ke {{bankLabel}}',
+    payoutAccount: 'Rekening {{bankLabel}}',
     overpaid:
       'Kelebihan bayar {{amountIdr, rupiah}}. Penarikan ditahan sampai tertutup oleh bulan berikutnya.',
     aliases: 'Juga tercatat sebagai {{handles}}',

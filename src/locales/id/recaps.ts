@@ -42,7 +42,7 @@ export const recapsTexts: typeof english = {
     diamonds: 'Berlian',
     liveMinutes: 'Jam',
     validDays: 'Hari valid',
-    royalty: 'Royalti · {{diamonds, integer}} × Rp {{rate}}',
+    royalty: 'Royalti · {{diamonds, integer}}\u00A0×\u00A0Rp\u00A0{{rate}}',
     commission: 'Komisi · {{percent}}%',
     levelBonus: 'Bonus level {{level}}',
     noBonus: 'Bonus · belum mencapai level',

@@ -3,7 +3,6 @@ import { View } from 'react-native'
 import type { BonusDetail } from '@/api/recaps'
 import { Card } from '@/components/primitives/Card'
 import { Figure } from '@/components/primitives/Figure'
-import { StatGrid } from '@/components/primitives/StatGrid'
 import { Text } from '@/components/primitives/Text'
 import { formatHours, formatInteger, formatRupiah } from '@/lib/format'
 
@@ -31,7 +30,15 @@ export function BonusHeadline({ detail }: Props) {
         </View>
         <Figure value={formatRupiah(detail.netIdr)} color="inverseText" />
       </Card>
-      <StatGrid stats={stats} columnCount={3} />
+      {/* Columns as wide as their content, because diamonds need far more room than days. */}
+      <Card className="flex-row flex-wrap justify-between gap-3">
+        {stats.map(({ label, value }) => (
+          <View key={label} accessible>
+            <Text variant="overline">{label}</Text>
+            <Text variant="title">{value}</Text>
+          </View>
+        ))}
+      </Card>
     </>
   )
 }
