@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test'
 import { shiftMonth } from '../../src/lib/dates'
 import type { Account, Backend } from '../support/backend'
 import { expect, test } from '../support/fixtures'
@@ -16,13 +17,24 @@ async function createAgencyWithRecap(backend: Backend): Promise<Account> {
   return account
 }
 
+/** A virtualised list moves its rows without reordering the document. */
+function listTextsByPosition(locator: Locator): Promise<(string | null)[]> {
+  return locator.evaluateAll((elements) =>
+    elements
+      .sort(
+        (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+      )
+      .map((element) => element.textContent),
+  )
+}
+
 test("the recap sorts, searches and leads to a creator's bonus", async ({ app, backend }) => {
   await app.openAs(await createAgencyWithRecap(backend), '/recap')
   await expect(app.getText('Rp 375.000')).toBeVisible()
   const names = app.getText(/^(Dinda Ayu|Raka Pratama)$/)
-  await expect(names).toHaveText(['Dinda Ayu', 'Raka Pratama'])
+  await expect.poll(() => listTextsByPosition(names)).toEqual(['Dinda Ayu', 'Raka Pratama'])
   await app.getField('Sort by').selectOption('diamonds')
-  await expect(names).toHaveText(['Raka Pratama', 'Dinda Ayu'])
+  await expect.poll(() => listTextsByPosition(names)).toEqual(['Raka Pratama', 'Dinda Ayu'])
 
   await app.getButton('Search name or handle').click()
   await expect(app.getField('Search name or handle')).toBeFocused()

@@ -21,7 +21,10 @@ export function CreatorHeadline({ profile }: Props) {
       <View className="flex-row items-center gap-3">
         <Avatar name={profile.displayName} size="large" />
         <View className="flex-1">
-          <Text variant="subtitle" selectable>{`@${profile.handle}`}</Text>
+          <Text role="heading" variant="subtitle">
+            {profile.displayName}
+          </Text>
+          <Text variant="footnote" color="textSecondary" selectable>{`@${profile.handle}`}</Text>
           <Text variant="footnote" color="textSecondary">
             {t('creators.profile.joined', { date: formatDate(profile.joinedAt) })}
           </Text>

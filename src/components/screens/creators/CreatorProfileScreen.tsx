@@ -28,7 +28,7 @@ export function CreatorProfileScreen({ route }: ScreenProps<'CreatorProfile'>) {
   const { id } = route.params
   const query = useCreatorProfile(id)
   return (
-    <ScrollingScreen title={query.data?.displayName ?? t('creators.title')} query={query}>
+    <ScrollingScreen title={t('creators.title')} query={query}>
       <QueryContent query={query} skeleton={SKELETON}>
         {(profile) => (
           <>
