@@ -27,10 +27,8 @@ test('promotion-review', async ({ app, page, backend, demoOwner }) => {
 
 test('promotion-form-steps', async ({ app, page, backend }) => {
   const account = await backend.createAgency({ balanceIdr: 1_000_000 })
-  await backend.importReport(
-    account,
-    '2025-01',
-    'handle,diamonds,hours,valid days\ndinda,12000,25,10',
+  await page.route(`${backend.addresses.apiUrl}/wallet`, (route) =>
+    route.fulfill({ json: { balanceIdr: 1_000_000, owedIdr: 720_000 } }),
   )
   await app.openAs(account, '/promotions/new')
   await app.getButton('Submit for review').click()
@@ -51,4 +49,10 @@ test('banners-page', async ({ page, backend }) => {
   await saveScreenshot(page, 'banners-page-phone')
   await page.setViewportSize({ width: 1280, height: 800 })
   await saveScreenshot(page, 'banners-page-desktop')
+})
+
+test('banner-carousel', async ({ app, page, demoOwner }) => {
+  await app.openAs(demoOwner)
+  await page.getByRole('link', { name: /^Open audition/ }).scrollIntoViewIfNeeded()
+  await saveScreenshot(page, 'banner-carousel')
 })

@@ -9,7 +9,7 @@ import { rewindClock, type DemoAgency } from './agency.js'
 const TRANSFERS = [
   { daysAgo: 68.2, type: 'settlement', amountIdr: 571_480_000n, label: 'Monthly settlement' },
   { daysAgo: 52.1, type: 'owner_payout', amountIdr: -85_000_000n, label: 'BCA •••• 2208' },
-  { daysAgo: 37.2, type: 'settlement', amountIdr: 548_915_000n, label: 'Monthly settlement' },
+  { daysAgo: 37.2, type: 'settlement', amountIdr: 218_915_000n, label: 'Monthly settlement' },
   { daysAgo: 21.1, type: 'owner_payout', amountIdr: -110_000_000n, label: 'BCA •••• 2208' },
   { daysAgo: 5.2, type: 'settlement', amountIdr: 164_350_000n, label: 'Advance settlement' },
 ] as const

@@ -1,17 +1,19 @@
 import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { Icon } from '@/components/primitives/Icon'
 import { BANNER_ASPECT_RATIO } from '@/services/image-service'
 
 type Props = { imageUrl: string | null | undefined; label?: string; children?: ReactNode }
 
-/** A box in the banner's proportions. `children` are centred on it. */
+/** A box in the banner's proportions. An icon shows until the image covers it. `children` are centred. */
 export function BannerPicture({ imageUrl, label = '', children }: Props) {
   return (
     <View
       className="w-full items-center justify-center bg-surfaceMuted"
       style={{ aspectRatio: BANNER_ASPECT_RATIO }}
     >
+      {imageUrl ? <Icon name="image" size="large" color="textSecondary" /> : null}
       {imageUrl ? (
         <Image
           source={imageUrl}
