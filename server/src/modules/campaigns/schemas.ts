@@ -17,7 +17,7 @@ const quotaInput = z.int().min(1).max(100_000)
 
 export const campaignInput = z.object({
   type: z.enum(CAMPAIGN_TYPES),
-  title: createTextInput(100),
+  title: createTextInput(80),
   brief: createTextInput(2000),
   rewardIdr: positiveAmountInput,
   quota: quotaInput,

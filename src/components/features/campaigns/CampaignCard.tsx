@@ -1,0 +1,59 @@
+import type { TFunction } from 'i18next'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import type { Campaign } from '@/api/campaigns'
+import { Avatar } from '@/components/primitives/Avatar'
+import { Badge } from '@/components/primitives/Badge'
+import { Card } from '@/components/primitives/Card'
+import { Pressable } from '@/components/primitives/Pressable'
+import { Text } from '@/components/primitives/Text'
+import type { Tone } from '@/components/primitives/tones'
+import { navigateTo } from '@/navigation/navigate'
+import { CAMPAIGN_TYPE_ICONS } from './campaign-types'
+import { describeQuota, describeSchedule, QuotaProgress } from './QuotaProgress'
+
+function getBadge(
+  { pendingCount, refundIdr }: Campaign,
+  t: TFunction,
+): { label: string; tone: Tone } | undefined {
+  if (pendingCount > 0)
+    return { label: t('campaigns.list.toReview', { pendingCount }), tone: 'warning' }
+  if (refundIdr > 0) return { label: t('campaigns.list.refunded', { refundIdr }), tone: 'success' }
+  return undefined
+}
+
+type Props = { campaign: Campaign }
+
+export function CampaignCard({ campaign }: Props) {
+  const { t } = useTranslation()
+  const { id, title, type, status, rewardIdr } = campaign
+  const badge = getBadge(campaign, t)
+  const terms = `${t(`campaigns.types.${type}.name`)} · ${t('campaigns.rewardEach', { rewardIdr })}`
+  const details = [terms, badge?.label, describeQuota(campaign, t), describeSchedule(campaign, t)]
+  return (
+    <Pressable
+      label={[title, ...details].filter(Boolean).join(', ')}
+      onPress={() => navigateTo(status === 'draft' ? 'CampaignForm' : 'CampaignDetail', { id })}
+    >
+      <Card className="gap-3">
+        <View className="flex-row gap-3">
+          <Avatar icon={CAMPAIGN_TYPE_ICONS[type]} />
+          <View className="flex-1">
+            <Text variant="bodyStrong" numberOfLines={2}>
+              {title}
+            </Text>
+            <Text variant="footnote" color="textSecondary">
+              {terms}
+            </Text>
+            {badge && (
+              <View className="mt-1.5 items-start">
+                <Badge {...badge} />
+              </View>
+            )}
+          </View>
+        </View>
+        <QuotaProgress campaign={campaign} />
+      </Card>
+    </Pressable>
+  )
+}

@@ -1,0 +1,148 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import * as Clipboard from 'expo-clipboard'
+import { Linking } from 'react-native'
+import type { Campaign, Submission } from '@/api/campaigns'
+import { Refusal } from '../../dev/in-memory-api'
+import { createTestApi, enterPin, goOffline, pressButton, renderApp } from '../support/render-app'
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
+
+const COST = {
+  rewardIdr: 50_000,
+  quota: 2,
+  rewardsIdr: 100_000,
+  feePct: 5,
+  feeIdr: 5000,
+  totalIdr: 105_000,
+}
+
+const CAMPAIGN: Campaign = {
+  ...COST,
+  id: 'campaign-1',
+  agencyId: 'agency-1',
+  type: 'clipper',
+  title: 'Best moments',
+  brief: 'Cut a highlight.',
+  deadline: '2099-01-20T00:00:00Z',
+  reviewEndsAt: '2099-01-27T00:00:00Z',
+  status: 'published',
+  statusChangedAt: '2027-01-10T00:00:00Z',
+  isAcceptingSubmissions: true,
+  approvedCount: 0,
+  pendingCount: 3,
+  rejectedCount: 0,
+  rewardedIdr: 0,
+  heldIdr: 100_000,
+  refundIdr: 0,
+}
+
+const SUBMISSIONS: Submission[] = ['Dinda', 'Raka', 'Melati'].map((name) => ({
+  id: name,
+  campaignId: CAMPAIGN.id,
+  creatorId: name,
+  handle: name.toLowerCase(),
+  displayName: name,
+  contentUrl: `https://video.example/${name}`,
+  status: 'pending',
+  reason: null,
+  isExpired: false,
+  submittedAt: '2027-01-10T00:00:00Z',
+  decidedAt: null,
+}))
+
+async function renderCampaign() {
+  const api = createTestApi()
+    .on('get', '/campaigns/{id}', CAMPAIGN)
+    .on('get', '/campaigns/{id}/submissions', { items: SUBMISSIONS, nextCursor: null })
+    .on('post', '/submissions/approve', { approvedCount: 2, rewardedIdr: 1, campaignTitles: [] })
+  const services = await renderApp({ api, path: `/campaigns/${CAMPAIGN.id}` })
+  await screen.findByText('Dinda')
+  return { api, services }
+}
+
+test('a selection over the quota cannot be approved, and a smaller one takes one PIN', async () => {
+  const { api } = await renderCampaign()
+  await pressButton('Select all')
+  expect(screen.getByText('The quota has room for only 2 more.')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Approve 3' })).toBeDisabled()
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Raka' }))
+  await pressButton('Approve 2')
+  await enterPin()
+  await screen.findByText('2 submissions approved')
+  expect(api.listRequests('post', '/submissions/approve')).toMatchObject([
+    { body: { submissionIds: ['Dinda', 'Melati'] } },
+  ])
+})
+
+test('offline, a preview opens and decisions are disabled', async () => {
+  const { api, services } = await renderCampaign()
+  await goOffline(api)
+  fireEvent.press(screen.getByRole('link', { name: 'Preview the submission of Raka' }))
+  expect(services.browser.openUrl).toHaveBeenCalledWith('https://video.example/Raka')
+  expect(screen.getByRole('button', { name: 'Approve, Raka' })).toBeDisabled()
+  expect(screen.getByRole('button', { name: 'Reject, Raka' })).toBeDisabled()
+})
+
+test('publishing sends the total that was shown, and a retry reuses the draft', async () => {
+  const repricedDraft: Campaign = { ...CAMPAIGN, status: 'draft', totalIdr: 110_000 }
+  const api = createTestApi()
+    .on('get', '/campaign-quote', { ...COST, shortfallIdr: 0 })
+    .on('post', '/campaigns', repricedDraft)
+    .on('put', '/campaigns/{id}', repricedDraft)
+    .on('post', '/campaigns/{id}/publish', () => {
+      throw new Refusal(409, 'campaign_total_changed', { totalIdr: 110_000 })
+    })
+  await renderApp({ api, path: '/campaign-form' })
+  const values = { Title: 'Clips', Brief: 'Cut one.', 'Reward per approval': '50000', Quota: '2' }
+  for (const [label, text] of Object.entries(values))
+    fireEvent.changeText(screen.getByLabelText(label), text)
+  await screen.findByText('Rp 105.000')
+  await pressButton('Publish')
+  await enterPin()
+  await screen.findByText('The platform fee changed. The total is now Rp 110.000.')
+  expect(api.listRequests('post', '/campaigns/campaign-1/publish')).toMatchObject([
+    { body: { totalIdr: 105_000 } },
+  ])
+  await pressButton('Publish')
+  await waitFor(() => expect(api.listRequests('put', '/campaigns/campaign-1')).toHaveLength(1))
+  expect(api.listRequests('post', '/campaigns')).toHaveLength(1)
+})
+
+test('the links are copied and shared', async () => {
+  const api = createTestApi().on('get', '/website', {
+    introduction: '',
+    showsBonusLevels: false,
+    showsEvents: false,
+    websiteUrl: 'https://sanggar.test/a/bintang',
+    referralUrl: 'https://sanggar.test/r/CODE',
+    referralCode: 'CODE',
+    applicationCount: 0,
+    referredApplicationCount: 0,
+  })
+  const { share } = await renderApp({ api, path: '/share' })
+  await pressButton('Copy: Agency website')
+  await screen.findByText('Link copied')
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('https://sanggar.test/a/bintang')
+  await pressButton('Share referral link')
+  expect(share.shareText).toHaveBeenCalledWith(
+    'Stream with Bintang Timur. Apply here: https://sanggar.test/r/CODE',
+  )
+})
+
+test('an applicant is contacted by WhatsApp or by phone', async () => {
+  const application = {
+    id: 'application-1',
+    name: 'Sari',
+    handle: 'sari',
+    phone: '+6280000000001',
+    message: '',
+    isReferred: false,
+    createdAt: '2027-01-10T00:00:00Z',
+  }
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
+  const api = createTestApi().on('get', '/applications', { items: [application], nextCursor: null })
+  await renderApp({ api, path: '/talent?tab=applicants' })
+  await pressButton('WhatsApp Sari')
+  await pressButton('Call Sari')
+  expect(openUrl.mock.calls).toEqual([['https://wa.me/6280000000001'], ['tel:+6280000000001']])
+})
