@@ -7,6 +7,7 @@ import {
   type CampaignQuote,
   type CampaignTerms,
 } from '@/api/campaigns'
+import { createQueryOptions, queryClient } from '@/api/query-client'
 import { useApiList, useApiQuery, type ListQuery } from './useApiQuery'
 import { useDebouncedValue } from './useDebouncedValue'
 import { useWrite, type Write } from './useWrite'
@@ -42,6 +43,11 @@ export function useLiveQuote(rewardIdr: number, quota: number): LiveQuote {
   }
 }
 
+/** The next screen must not start from the cached earlier version, which a form would copy. */
+function cacheCampaign(campaign: Campaign): void {
+  queryClient.setQueryData(createQueryOptions(campaignsApi.get(campaign.id)).queryKey, campaign)
+}
+
 type DraftCallbacks = {
   /** `isFinal` is false if the PIN sheet follows. */
   onSaved: (isFinal: boolean) => void
@@ -72,7 +78,10 @@ export function useDraftWrites(
       isPurchase: true,
     }),
     successMessage: () => t('campaigns.form.published'),
-    onSuccess: onPublished,
+    onSuccess(campaign) {
+      cacheCampaign(campaign)
+      onPublished(campaign)
+    },
   })
 
   const save = useWrite({
@@ -80,6 +89,7 @@ export function useDraftWrites(
       draftId ? campaignsApi.updateDraft(draftId, terms) : campaignsApi.createDraft(terms),
     invalidates: ['/campaigns'],
     onSuccess(draft, { quotedTotalIdr }) {
+      cacheCampaign(draft)
       setDraftId(draft.id)
       onSaved(quotedTotalIdr === undefined)
       if (quotedTotalIdr !== undefined) publish.submit({ ...draft, totalIdr: quotedTotalIdr })

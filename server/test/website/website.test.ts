@@ -127,6 +127,11 @@ test('an invalid field is marked and the input is kept', async () => {
   expect(await listApplications()).toEqual([])
 })
 
+test('a request without a form body gets the page with its required fields marked', async () => {
+  const { text } = await server.anonymous.post(path).expect(400)
+  expect(text.match(/aria-invalid="true"/g)).toHaveLength(3)
+})
+
 test('the eleventh application from one address in an hour is refused, with its input', async () => {
   for (let index = 0; index < 10; index++) await sendApplication({ handle: `sari${index}` })
   const { text } = await sendApplication().expect(429)

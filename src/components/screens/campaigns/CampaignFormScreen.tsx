@@ -8,13 +8,11 @@ import { CampaignEditor } from './CampaignEditor'
 function StoredDraftEditor({ id }: { id: string }) {
   const { t } = useTranslation()
   const draft = useCampaign(id)
-  // The form copies its values once, so it waits for a refetch of an outdated cached draft.
-  if (draft.data && (draft.isFetchedAfterMount || !draft.isFetching))
-    return <CampaignEditor draft={draft.data} />
+  if (draft.data) return <CampaignEditor draft={draft.data} />
   return (
     <PendingScreen
       title={t('campaigns.form.editDraft')}
-      query={{ ...draft, data: undefined }}
+      query={draft}
       skeleton={<CardSkeleton lineCount={6} />}
     />
   )
