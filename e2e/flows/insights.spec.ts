@@ -96,7 +96,7 @@ test('levels are simulated while editing and saved with the PIN', async ({ app, 
 test('an insight filters Creators and offers a message', async ({ app, page, backend }) => {
   await app.openAs(await createImportedAgency(backend), '/creators')
 
-  await page.getByRole('radio', { name: 'Near a level 1' }).click()
+  await page.getByRole('radio', { name: 'Near a level · 1' }).click()
   await expect(app.getText('600 diamonds short of level 1')).toBeVisible()
   await app.getButton('Message raka').click()
 

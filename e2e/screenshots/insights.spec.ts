@@ -11,10 +11,24 @@ captureScreen('bonus-levels', '/bonus-levels')
 captureScreen('assistant', '/assistant', { hasNoEmptyState: true })
 captureScreen('assistant-chat', getThreadPath, { hasNoEmptyState: true })
 captureScreen('assistant-chats', '/assistant/chats')
-captureScreen('insight-list', '/creators?insight=on_pace')
+captureScreen('insight-list', '/creators?insight=near_level')
+
+test('insight-on_pace', async ({ app, page, backend }) => {
+  const account = await backend.createAgency()
+  const level = { level: 1, minDiamonds: 40_000, minHours: 40, minValidDays: 12, bonusIdr: 600_000 }
+  await backend.callWithPin(account, 'PUT', '/bonus-levels', { levels: [level] })
+  await backend.createCreator(account, 'ayu', 'Ni Luh Putu Ayu Kusumawardhani Saraswati')
+  await backend.createCreator(account, 'raka', 'Raka Pratama')
+  await backend.runSimulatorAction('set-clock', { instant: '2025-06-11T05:00:00Z' })
+  const report = 'handle,diamonds,hours,valid days\nayu,18250,19.3,7\nraka,38200,41,9'
+  await backend.importReport(account, '2025-06', report)
+  await app.openAs(account, '/creators?insight=on_pace')
+  await expect(app.getText('Raka Pratama')).toBeVisible()
+  await saveScreenshot(page, 'insight-on_pace')
+})
 
 test('insight-kinds', async ({ app, page, backend, demoOwner }) => {
-  for (const kind of ['near_level', 'declining', 'stopped', 'rising', 'top_earner']) {
+  for (const kind of ['declining', 'stopped', 'rising', 'top_earner']) {
     await app.openAs(demoOwner, `/creators?insight=${kind}`)
     await saveScreenshot(page, `insight-${kind}`)
   }
@@ -81,5 +95,6 @@ test('assistant-not-configured', async ({ app, page, backend, demoOwner }) => {
     route.fulfill({ json: { isConfigured: false } }),
   )
   await app.openAs(demoOwner, '/assistant')
+  await expect(app.getText(/^Top five bring/)).toBeVisible()
   await saveScreenshot(page, 'assistant-not-configured')
 })

@@ -65,7 +65,7 @@ test('an incomplete level is neither simulated nor saved', async () => {
   const api = await openLevels()
 
   await pressButton('Add a level')
-  await screen.findByText('A level is incomplete.')
+  await screen.findByText('A field is empty or out of range.')
   await pressButton('Save levels')
 
   expect(await screen.findAllByText('Fill this in.')).toHaveLength(2)

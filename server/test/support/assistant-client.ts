@@ -2,7 +2,7 @@ import type { Response } from 'supertest'
 import { expect, vi } from 'vitest'
 import type { TestAgency } from './test-agency.js'
 
-export const WAIT_OPTIONS = { timeout: 10_000 }
+const WAIT_OPTIONS = { timeout: 10_000 }
 
 /** Returns the id of the thread. */
 export async function askQuestion(

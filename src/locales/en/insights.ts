@@ -64,13 +64,10 @@ export const insightsTexts = {
     near_level: 'Needs {{shortfall}} for level {{level}}',
     missed_level: '{{shortfall}} short of level {{level}}',
     on_pace: 'Heading for level {{level}}, with {{shortfall}} to go',
-    declining:
-      'Down {{changePct, integer}}%: {{diamonds, integer}} diamonds, from {{baselineDiamonds, integer}}',
-    rising:
-      'Up {{changePct, integer}}%: {{diamonds, integer}} diamonds, from {{baselineDiamonds, integer}}',
-    stopped:
-      'Had {{previousDiamonds, integer}} diamonds in {{previousMonth, month}}, live for {{duration}}',
-    top_earner: '{{sharePct}}% of your income, from {{diamonds, integer}} diamonds',
+    declining: 'Down {{changePct, integer}}% to {{diamonds, integer}} diamonds',
+    rising: 'Up {{changePct, integer}}% to {{diamonds, integer}} diamonds',
+    stopped: 'Had {{previousDiamonds, integer}} diamonds in {{previousMonth}}',
+    top_earner: '{{sharePct}}% of income · {{diamonds, integer}} diamonds',
   },
   messages: {
     near_level:

@@ -40,7 +40,7 @@ export const levelsTexts = {
   footer: {
     difference: 'Difference in {{month}}',
     unchanged: 'No changes to save.',
-    incomplete: 'A level is incomplete.',
+    incomplete: 'A field is empty or out of range.',
     appliesNext: 'Applies from the next recap.',
   },
   pin: {

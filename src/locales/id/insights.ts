@@ -66,13 +66,10 @@ export const insightsTexts: typeof english = {
     near_level: 'Perlu {{shortfall}} untuk level {{level}}',
     missed_level: 'Kurang {{shortfall}} dari level {{level}}',
     on_pace: 'Menuju level {{level}}, tinggal {{shortfall}}',
-    declining:
-      'Turun {{changePct, integer}}%: {{diamonds, integer}} berlian, dari {{baselineDiamonds, integer}}',
-    rising:
-      'Naik {{changePct, integer}}%: {{diamonds, integer}} berlian, dari {{baselineDiamonds, integer}}',
-    stopped:
-      'Meraih {{previousDiamonds, integer}} berlian pada {{previousMonth, month}}, live {{duration}}',
-    top_earner: '{{sharePct}}% pendapatan Anda, dari {{diamonds, integer}} berlian',
+    declining: 'Turun {{changePct, integer}}% menjadi {{diamonds, integer}} berlian',
+    rising: 'Naik {{changePct, integer}}% menjadi {{diamonds, integer}} berlian',
+    stopped: 'Meraih {{previousDiamonds, integer}} berlian pada {{previousMonth}}',
+    top_earner: '{{sharePct}}% pendapatan · {{diamonds, integer}} berlian',
   },
   messages: {
     near_level:

@@ -42,7 +42,7 @@ export const levelsTexts: typeof english = {
   footer: {
     difference: 'Selisih {{month}}',
     unchanged: 'Belum ada perubahan.',
-    incomplete: 'Ada level yang belum lengkap.',
+    incomplete: 'Ada isian kosong atau di luar batas.',
     appliesNext: 'Berlaku mulai rekap berikutnya.',
   },
   pin: {

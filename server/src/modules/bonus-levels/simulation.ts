@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
 import { ApiError } from '../../http/errors.js'
-import { visitInBatches } from '../../lib/batches.js'
+import { forEachInChunks } from '../../lib/chunks.js'
 import { MAX_AMOUNT_IDR } from '../../lib/money.js'
 import type { Month } from '../../lib/months.js'
 import { loadMonthFigures } from '../insights/creator-figures.js'
@@ -48,7 +48,7 @@ async function compareTables(
   const draft = createTableCost(draftLevels)
   const counts = { creatorCount, gainingCreatorCount: 0, losingCreatorCount: 0 }
 
-  await visitInBatches([...rows.values()], (row) => {
+  await forEachInChunks([...rows.values()], (row) => {
     const deductionIdr = deductions.get(row.creatorId) ?? 0n
     const currentEarnings = calculateEarnings(row, currentTerms, deductionIdr)
     const draftEarnings = calculateEarnings(row, draftTerms, deductionIdr)

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { mapInChunks } from '../../lib/chunks.js'
 import { shiftMonth, type Month } from '../../lib/months.js'
 import { creators } from '../creators/tables.js'
 import type { Performance } from '../recaps/calculation.js'
@@ -37,7 +38,8 @@ export async function loadCreatorFigures(
     .from(creators)
     .where(and(eq(creators.agencyId, agencyId), eq(creators.status, 'left')))
   const formerCreatorIds = new Set(formerCreators.map(({ id }) => id))
-  return [...new Set([...currentRows.keys(), ...previousRows.keys()])].map((creatorId) => ({
+  const creatorIds = new Set([...currentRows.keys(), ...previousRows.keys()])
+  return mapInChunks([...creatorIds], (creatorId) => ({
     creatorId,
     hasLeft: formerCreatorIds.has(creatorId),
     commissionIdr: currentRows.get(creatorId)?.commissionIdr ?? 0n,

@@ -1,4 +1,4 @@
-import { visitInBatches } from '../../lib/batches.js'
+import { forEachInChunks } from '../../lib/chunks.js'
 import { sumAmounts } from '../../lib/money.js'
 import type { Performance } from '../recaps/calculation.js'
 import { detectInsights, type Finding, type Periods } from './rules.js'
@@ -63,7 +63,7 @@ export async function rankInsights(
   periods: Periods,
 ): Promise<{ summary: InsightSummary; entries: RankedInsight[] }> {
   const { findings, sharePct } = measureConcentration(creators)
-  await visitInBatches(creators, ({ creatorId, hasLeft, current, previous }) => {
+  await forEachInChunks(creators, ({ creatorId, hasLeft, current, previous }) => {
     if (hasLeft) return
     for (const finding of detectInsights(current, previous, periods))
       findings.push({ ...finding, creatorId })

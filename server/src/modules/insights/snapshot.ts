@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm'
 import { runInTransaction, type Context } from '../../context.js'
 import { acquireAdvisoryLock } from '../../db/advisory-lock.js'
+import { splitIntoChunks } from '../../lib/chunks.js'
 import { shiftMonth } from '../../lib/months.js'
 import type { Session } from '../auth/sessions.js'
 import { findDisplayedRecap } from '../recaps/displayed-recap.js'
@@ -11,8 +12,6 @@ import { rankInsights, type RankedInsight } from './ranking.js'
 import { RULES_VERSION } from './rules.js'
 import type { InsightSummary } from './schemas.js'
 import { insightEntries, insightSnapshots } from './tables.js'
-
-const INSERT_BATCH_SIZE = 5000
 
 const EMPTY_SUMMARY: InsightSummary = {
   month: null,
@@ -42,12 +41,12 @@ async function replaceEntries(
   entries: RankedInsight[],
 ): Promise<void> {
   await context.db.delete(insightEntries).where(eq(insightEntries.agencyId, agencyId))
-  for (let offset = 0; offset < entries.length; offset += INSERT_BATCH_SIZE) {
-    const batch = JSON.stringify(entries.slice(offset, offset + INSERT_BATCH_SIZE))
+  for (const chunk of splitIntoChunks(entries)) {
+    const json = JSON.stringify(chunk)
     await context.db.execute(sql`
       insert into ${insightEntries} (agency_id, kind, rank, creator_id, insight)
       select ${agencyId}, insight->>'kind', rank, "creatorId", insight
-      from jsonb_to_recordset(${batch}::jsonb) as entry(rank int, "creatorId" uuid, insight jsonb)
+      from jsonb_to_recordset(${json}::jsonb) as entry(rank int, "creatorId" uuid, insight jsonb)
     `)
   }
 }

@@ -3,6 +3,7 @@ import { View, type NativeScrollEvent } from 'react-native'
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { Thread } from '@/api/assistant'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { AssistantReply } from './AssistantReply'
 
@@ -15,6 +16,18 @@ function QuestionBubble({ text }: { text: string }) {
         {text}
       </Text>
     </View>
+  )
+}
+
+export function TranscriptSkeleton() {
+  return (
+    <>
+      <Skeleton className="h-10 w-3/5 self-end" />
+      <Skeleton className="mt-2 h-3 w-1/2" />
+      <Skeleton className="h-4" />
+      <Skeleton className="h-4" />
+      <Skeleton className="h-4 w-2/3" />
+    </>
   )
 }
 

@@ -15,7 +15,7 @@ export function InsightChips({ value, onChange }: Props) {
     const label = t(`insights.kinds.${kind}.label`)
     return {
       value: kind,
-      label: kind === 'top_earner' ? label : `${label} ${formatInteger(count)}`,
+      label: kind === 'top_earner' ? label : `${label} · ${formatInteger(count)}`,
     }
   })
   // The selected filter stays visible when it has no creators, so that it can be cleared.

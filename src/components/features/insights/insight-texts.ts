@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next'
 import type { CreatorInsight, Insight } from '@/api/insights'
-import { shiftMonth } from '@/lib/dates'
+import { formatMonth, shiftMonth } from '@/lib/dates'
 import { formatDecimal } from '@/lib/format'
 
 type Shortfall = Extract<Insight, { kind: 'near_level' }>['shortfall']
@@ -32,7 +32,6 @@ export function describeInsight(
   t: TFunction,
   { insight, displayName: name, month, isProvisional }: CreatorInsight,
 ): { description: string; message: string } {
-  const previousMonth = shiftMonth(month, -1)
   switch (insight.kind) {
     case 'near_level':
     case 'on_pace': {
@@ -52,9 +51,9 @@ export function describeInsight(
       }
     }
     case 'stopped': {
-      const duration = describeDuration(t, insight.previousLiveMinutes)
+      const previousMonth = formatMonth(shiftMonth(month, -1), 'name')
       return {
-        description: t('insights.descriptions.stopped', { ...insight, duration, previousMonth }),
+        description: t('insights.descriptions.stopped', { ...insight, previousMonth }),
         message: t('insights.messages.stopped', { name, month }),
       }
     }

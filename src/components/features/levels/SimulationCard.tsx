@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import type { CostComparison } from '@/api/bonus-levels'
 import { describeError } from '@/api/errors'
 import { Card } from '@/components/primitives/Card'
+import { Divider } from '@/components/primitives/Divider'
 import { Figure } from '@/components/primitives/Figure'
 import { Icon } from '@/components/primitives/Icon'
 import { Notice } from '@/components/primitives/Notice'
@@ -30,19 +31,19 @@ function CostBreakdown({ comparison }: { comparison: CostComparison | undefined 
         value={formatValue(({ current }) => formatRupiah(current.costIdr))}
       />
       <ValueRow
+        label={t('levels.simulation.difference')}
+        value={formatValue(({ draft, current }) =>
+          formatSignedRupiah(draft.costIdr - current.costIdr),
+        )}
+      />
+      <Divider className="my-1.5" />
+      <ValueRow
         label={t('levels.simulation.gaining')}
         value={formatValue(({ gainingCreatorCount }) => formatInteger(gainingCreatorCount))}
       />
       <ValueRow
         label={t('levels.simulation.losing')}
         value={formatValue(({ losingCreatorCount }) => formatInteger(losingCreatorCount))}
-      />
-      <ValueRow
-        isTotal
-        label={t('levels.simulation.difference')}
-        value={formatValue(({ draft, current }) =>
-          formatSignedRupiah(draft.costIdr - current.costIdr),
-        )}
       />
     </>
   )

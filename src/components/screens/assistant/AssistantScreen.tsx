@@ -5,10 +5,10 @@ import { toApiError } from '@/api/errors'
 import { AssistantUnavailable } from '@/components/features/assistant/AssistantUnavailable'
 import { AssistantWelcome } from '@/components/features/assistant/AssistantWelcome'
 import { QuestionComposer } from '@/components/features/assistant/QuestionComposer'
-import { Transcript } from '@/components/features/assistant/Transcript'
+import { Transcript, TranscriptSkeleton } from '@/components/features/assistant/Transcript'
 import { QueryContent, type QueryState } from '@/components/features/common/QueryContent'
 import { IconButton } from '@/components/primitives/IconButton'
-import { CardSkeleton, RowsSkeleton } from '@/components/primitives/Skeleton'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useAssistantStatus, useThread } from '@/hooks/assistant'
 import { navigateTo } from '@/navigation/navigate'
@@ -64,12 +64,7 @@ export function AssistantScreen({ route, navigation }: ScreenProps<'Assistant'>)
         >
           <QueryContent
             query={query}
-            skeleton={
-              <>
-                <CardSkeleton lineCount={2} />
-                {!threadId && <RowsSkeleton rowCount={4} />}
-              </>
-            }
+            skeleton={threadId ? <TranscriptSkeleton /> : <RowsSkeleton rowCount={4} />}
           >
             {() =>
               isConfigured ? (
