@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react'
 import { Text, View } from 'react-native'
 import Markdown, { MarkdownIt, renderRules, type RenderRules } from 'react-native-markdown-display'
-import { useServices } from '@/services/services'
+import { useBrowser } from '@/hooks/useBrowser'
 import { useColors } from '@/tokens/theme'
 import { createMarkdownStyles } from './markdown-styles'
 
@@ -45,9 +45,8 @@ type Props = { markdown: string }
 /** Renders a model's Markdown, without images or HTML and with only https links. */
 export const RichText = memo(function RichText({ markdown }: Props) {
   const colors = useColors()
-  const { browser } = useServices()
+  const rules = createRules(useBrowser().openUrl)
   const styles = useMemo(() => createMarkdownStyles(colors), [colors])
-  const rules = useMemo(() => createRules(browser.openUrl), [browser])
   return (
     <Markdown markdownit={parser} rules={rules} style={styles} mergeStyle={false}>
       {markdown}
