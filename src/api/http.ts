@@ -3,7 +3,7 @@ import i18next from 'i18next'
 import { toApiError } from './errors'
 import type { ApiRequest } from './request'
 
-const REQUEST_TIMEOUT_MS = 15_000
+export const REQUEST_TIMEOUT_MS = 15_000
 const DOWNLOAD_TIMEOUT_MS = 60_000
 
 export const http = axios.create({
