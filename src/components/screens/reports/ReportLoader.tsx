@@ -1,0 +1,30 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+import type { Report } from '@/api/reports'
+import { QueryContent } from '@/components/features/common/QueryContent'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
+import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
+import { useReport } from '@/hooks/reports'
+
+export type LoadedReport = { report: Report; query: UseQueryResult<Report> }
+
+type Props = { id: string; title: string; children: (loaded: LoadedReport) => ReactNode }
+
+/** Renders the loading, offline or error screen until the report is there, and then `children`. */
+export function ReportLoader({ id, title, children }: Props) {
+  const query = useReport(id)
+  if (query.data) return children({ report: query.data, query })
+  const skeleton = (
+    <>
+      <RowsSkeleton rowCount={3} />
+      <RowsSkeleton />
+    </>
+  )
+  return (
+    <ScrollingScreen title={title} query={query}>
+      <QueryContent query={query} skeleton={skeleton}>
+        {() => null}
+      </QueryContent>
+    </ScrollingScreen>
+  )
+}
