@@ -1,11 +1,5 @@
 import type { Context } from '../../src/context.js'
-import {
-  countDaysInMonth,
-  getMonth,
-  getMonthStart,
-  shiftMonth,
-  type Month,
-} from '../../src/lib/months.js'
+import { countDaysInMonth, getMonthStart, shiftMonth, type Month } from '../../src/lib/months.js'
 import { commitPreview } from '../../src/modules/reports/confirmation.js'
 import { parseFile } from '../../src/modules/reports/parser/parse-file.js'
 import { createPreview } from '../../src/modules/reports/previews.js'
@@ -35,8 +29,9 @@ const UPLOADS: Upload[] = Array.from({ length: 12 }, (_, index) => 11 - index).f
 
 function createCsv(agency: DemoAgency, month: Month, { monthsAgo, isIncomplete }: Upload): Buffer {
   const period = `${month}-01 ~ ${month}-${countDaysInMonth(month)}`
+  const monthEnd = getMonthStart(shiftMonth(month, 1), agency.session.timeZone)
   const lines = agency.creators.flatMap(({ externalId, handle, joinedAt }, index) => {
-    if (getMonth(joinedAt, agency.session.timeZone) > month) return []
+    if (joinedAt >= monthEnd) return []
     if (isIncomplete && index % 70 === 4) return []
     const { diamonds, liveMinutes, validDays } = createDemoPerformance(index, monthsAgo)
     const reportedDiamonds =

@@ -8,8 +8,16 @@ import { IMPORT_ORIGINS, IMPORT_STATUSES, TERMS_SOURCES } from './tables.js'
 const fieldSchema = z.enum(REPORT_FIELDS)
 const rowNumberSchema = z.int32().min(1)
 
+/** Like `z.record(keys, value)`, but OpenAPI lists each key as a property. */
+function createUniformObject<Key extends string, Value extends z.ZodType>(
+  keys: readonly Key[],
+  value: Value,
+): z.ZodObject<Record<Key, Value>> {
+  return z.object(Object.fromEntries(keys.map((key) => [key, value])) as Record<Key, Value>)
+}
+
 const mappingSchema = z.object({
-  columns: z.record(fieldSchema, z.int().min(0).nullable()),
+  columns: createUniformObject(REPORT_FIELDS, z.int().min(0).nullable()),
   durationUnit: z.enum(['hours', 'minutes']),
 })
 
@@ -61,7 +69,7 @@ const summarySchema = z.object({
   skippedRowCount: z.int(),
   skippedDiamonds: z.number(),
   unknownCreatorCount: z.int(),
-  totals: z.record(totalsOutput.keyof(), z.number()),
+  totals: createUniformObject(totalsOutput.keyof().options, z.number()),
   replacement: z
     .object({
       previousNetIdr: z.int(),

@@ -20,7 +20,7 @@ export function PreviewFooter({ report }: Props) {
     return (
       <>
         <Text variant="footnote" color="textSecondary">
-          {t('errors.report_confirmed')}
+          {t('reports.errors.report_confirmed')}
         </Text>
         <Button
           label={t('reports.openRecap')}
@@ -35,7 +35,7 @@ export function PreviewFooter({ report }: Props) {
     <>
       {blocker ? (
         <Text variant="footnote" color="textSecondary">
-          {t(`errors.${blocker}`, { month })}
+          {t(`reports.errors.${blocker}`, { month })}
         </Text>
       ) : (
         <ValueRow

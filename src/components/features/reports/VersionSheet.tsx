@@ -77,7 +77,7 @@ export function VersionSheet({ version, onShare, onClose }: Props) {
         <Text variant="footnote" color="textSecondary">
           {canRestore
             ? t('reports.history.restoreHint')
-            : t('errors.full_report_exists', { month })}
+            : t('reports.errors.full_report_exists', { month })}
         </Text>
       )}
     </Sheet>

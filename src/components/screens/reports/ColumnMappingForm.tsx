@@ -28,7 +28,7 @@ export function ColumnMappingForm({ report, onSaved }: Props) {
     if (columns[field] === null)
       return isRequired(field) ? t('reports.mapping.required') : undefined
     const useCount = Object.values(columns).filter((index) => index === columns[field]).length
-    return useCount > 1 ? t('errors.column_reused') : undefined
+    return useCount > 1 ? t('reports.errors.column_reused') : undefined
   }
 
   const renderColumnField = (field: ReportField) => (

@@ -19,7 +19,7 @@ function ReplaceReport({ report, query }: LoadedReport) {
   const footer = (
     <>
       <Text variant="footnote" color="textSecondary">
-        {blocker ? t(`errors.${blocker}`, { month }) : t('reports.replace.hint', { month })}
+        {blocker ? t(`reports.errors.${blocker}`, { month }) : t('reports.replace.hint', { month })}
       </Text>
       <WriteButton
         label={t(`reports.replace.submit.${report.origin}`)}
