@@ -39,7 +39,7 @@ function createSummary(recap: Recap, texts: ExportTexts): SummaryLine[][] {
 
 function createNameColumns(texts: ExportTexts): Columns {
   return [
-    { title: texts.creator, width: 28, format: 'text', getValue: (row) => row.displayName },
+    { title: texts.creator, width: 34, format: 'text', getValue: (row) => row.displayName },
     { title: texts.handle, width: 24, format: 'text', getValue: (row) => row.handle },
   ]
 }

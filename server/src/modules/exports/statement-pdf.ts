@@ -47,7 +47,7 @@ function drawHeader(pdf: Pdf, statement: Statement, y: number): number {
   y = drawText(pdf, statement.agencyName, y + 14, { ...box, variant: 'subtitle' })
   const name = toPrintableText(statement.displayName)
   const isNameLegible = /[\p{L}\p{N}]/u.test(name)
-  y = drawText(pdf, isNameLegible ? name : statement.handle, y + 28, { ...PAGE, variant: 'title' })
+  y = drawText(pdf, isNameLegible ? name : statement.handle, y + 20, { ...PAGE, variant: 'title' })
   return drawText(pdf, `@${statement.handle}`, y + 2, {
     ...PAGE,
     variant: 'body',

@@ -56,7 +56,7 @@ function createColumns(timeZone: string, texts: ExportTexts): Column<LedgerRow>[
     },
     {
       title: texts.type,
-      width: 27,
+      width: 21,
       format: 'text',
       getValue: (row) => texts.transactionTypes[row.type],
     },
@@ -67,13 +67,13 @@ function createColumns(timeZone: string, texts: ExportTexts): Column<LedgerRow>[
       format: 'text',
       getValue: (row) => texts.statuses[row.status],
     },
+    { title: texts.reference, width: 39, format: 'text', getValue: (row) => row.refId },
     createAmountColumn(texts.inflow, (row) => (row.changeIdr > 0n ? row.changeIdr : null)),
     createAmountColumn(texts.outflow, (row) => (row.changeIdr < 0n ? -row.changeIdr : null)),
     createAmountColumn(texts.uncredited, (row) =>
       row.status === 'success' ? null : row.amountIdr,
     ),
     { title: texts.balance, width: 19, format: 'rupiah', getValue: (row) => row.balanceIdr },
-    { title: texts.reference, width: 39, format: 'text', getValue: (row) => row.refId },
   ]
 }
 

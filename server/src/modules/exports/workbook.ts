@@ -1,4 +1,9 @@
-import writeExcelFile, { type CellObject, type Row } from 'write-excel-file/node'
+import writeExcelFile, {
+  type CellObject,
+  type Feature,
+  type FileContent,
+  type Row,
+} from 'write-excel-file/node'
 import { COLORS } from './colors.js'
 import type { Letterhead } from './letterhead.js'
 import { EXPORT_TEXTS } from './texts.js'
@@ -144,6 +149,24 @@ export function createAmountColumn<Item>(
   return { title, width: 19, format: 'rupiah', getValue, isSummed: true }
 }
 
+/** Makes a printed sheet one page wide, for which the writer has no option. */
+const FIT_TO_PAGE_WIDTH: Feature<FileContent | string> = {
+  files: {
+    transform: {
+      'xl/worksheets/sheet{id}.xml': {
+        transform: (xml) =>
+          xml
+            .replace(/<worksheet[^>]*>/, '$&<sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>')
+            .replace('<pageSetup ', '$&fitToHeight="0" '),
+      },
+    },
+  },
+}
+
 export function writeWorkbook(sheets: Worksheet[]): Promise<Buffer> {
-  return writeExcelFile(sheets, { fontFamily: 'Arial', fontSize: 10 }).toBuffer()
+  return writeExcelFile(sheets, {
+    fontFamily: 'Arial',
+    fontSize: 10,
+    features: [FIT_TO_PAGE_WIDTH],
+  }).toBuffer()
 }
