@@ -38,6 +38,11 @@ function appendRows(rowsXml: string): Buffer {
 
 describe('file refusals', () => {
   test.each<[string, string, () => string | Buffer]>([
+    [
+      'a zip bomb under the size limit',
+      'report_unpacked_too_large',
+      () => createWorkbookDeclaring(50 * 2 ** 20),
+    ],
     ['an empty file', 'report_empty', () => ''],
     ['headers alone', 'report_empty', () => createCsv(0)],
     ['a PDF', 'report_unsupported_format', () => '%PDF-1.7\n1 0 obj\n'],

@@ -71,7 +71,7 @@ export function StatementSheet({
             label={t('exports.shareText')}
             icon="message-circle"
             size="large"
-            isLoading={query.isFetching}
+            isLoading={query.isFetching && !isOffline}
             isDisabled={!query.data}
             onPress={shareText}
           />

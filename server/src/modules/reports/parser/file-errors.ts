@@ -1,6 +1,6 @@
 import { ApiError, type ErrorDetails } from '../../../http/errors.js'
 import type { Month } from '../../../lib/months.js'
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_UNPACKED_BYTES } from './limits.js'
+import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './limits.js'
 
 function createFileError(code: string, message: string, details?: ErrorDetails): ApiError {
   return new ApiError(422, code, message, details)
@@ -49,7 +49,7 @@ export const fileErrors = {
       `A sheet declares the range ${range}. The limit is ${MAX_ROW_COUNT} rows and ${MAX_COLUMN_COUNT} columns.`,
       { range, maxRowCount: MAX_ROW_COUNT, maxColumnCount: MAX_COLUMN_COUNT },
     ),
-  unpackedTooLarge: (maxMegabytes = MAX_UNPACKED_BYTES / 2 ** 20) =>
+  unpackedTooLarge: (maxMegabytes: number) =>
     createFileError(
       'report_unpacked_too_large',
       `The workbook unpacks to more than ${maxMegabytes} MB.`,

@@ -1,5 +1,9 @@
 export const MAX_FILE_BYTES = 20 * 2 ** 20
 export const MAX_UNPACKED_BYTES = 160 * 2 ** 20
+/** Real workbooks unpack to a few dozen times their size at most. Zip bombs unpack to hundreds. */
+export const MAX_COMPRESSION_RATIO = 100
+/** Up to this unpacked size, any compression ratio is accepted. */
+export const RATIO_EXEMPT_BYTES = 16 * 2 ** 20
 export const MAX_ARCHIVE_ENTRY_COUNT = 1_000
 export const MAX_ROW_COUNT = 50_000
 export const MAX_COLUMN_COUNT = 200

@@ -2,9 +2,21 @@ import { buffer } from 'node:stream/consumers'
 import { constants, inflateRawSync } from 'node:zlib'
 import yauzl, { type Entry, type ZipFile } from 'yauzl'
 import { fileErrors } from './file-errors.js'
-import { MAX_ARCHIVE_ENTRY_COUNT, MAX_UNPACKED_BYTES } from './limits.js'
+import {
+  MAX_ARCHIVE_ENTRY_COUNT,
+  MAX_COMPRESSION_RATIO,
+  MAX_UNPACKED_BYTES,
+  RATIO_EXEMPT_BYTES,
+} from './limits.js'
 
 export type WorkbookPart = { path: string; content: Buffer }
+
+function getMaxUnpackedBytes(fileBytes: number): number {
+  return Math.min(
+    MAX_UNPACKED_BYTES,
+    Math.max(RATIO_EXEMPT_BYTES, fileBytes * MAX_COMPRESSION_RATIO),
+  )
+}
 
 /** Throws as soon as the entry inflates past the size that it declares. */
 async function readEntry(archive: ZipFile, entry: Entry): Promise<Buffer> {
@@ -24,8 +36,9 @@ export async function unpackWorkbook(content: Buffer): Promise<WorkbookPart[]> {
 
   // Entries may share compressed data, so that counts too.
   const sizes = entries.map((entry) => Math.max(entry.uncompressedSize, entry.compressedSize))
-  if (sizes.reduce((sum, size) => sum + size, 0) > MAX_UNPACKED_BYTES) {
-    throw fileErrors.unpackedTooLarge()
+  const maxBytes = getMaxUnpackedBytes(content.length)
+  if (sizes.reduce((sum, size) => sum + size, 0) > maxBytes) {
+    throw fileErrors.unpackedTooLarge(Math.floor(maxBytes / 2 ** 20))
   }
   if (entries.some((entry) => entry.isEncrypted())) throw fileErrors.passwordProtected()
   if (!entries.some((entry) => /^xl\/workbook\d*\.xml$/i.test(entry.fileName))) {
