@@ -36,9 +36,9 @@ test("the recap sorts, searches and leads to a creator's bonus", async ({ app, b
   await app.getField('Sort by').selectOption('diamonds')
   await expect.poll(() => listTextsByPosition(names)).toEqual(['Raka Pratama', 'Dinda Ayu'])
 
-  await app.getButton('Search name or handle').click()
-  await expect(app.getField('Search name or handle')).toBeFocused()
-  await app.getField('Search name or handle').fill('@dinda')
+  await app.getButton('Search creators').click()
+  await expect(app.getField('Search creators')).toBeFocused()
+  await app.getField('Search creators').fill('@dinda')
   await expect(names).toHaveText(['Dinda Ayu'])
   await names.click()
   await expect(app.getField('Level 1 bonus, +Rp 200.000')).toBeVisible()

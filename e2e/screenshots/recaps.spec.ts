@@ -32,10 +32,10 @@ captureScreen(
 test('recap-states', async ({ app, page, demoOwner }) => {
   await app.openAs(demoOwner, `/recap/${shiftMonth(getLastMonth(demoOwner), -6)}`)
   await saveScreenshot(page, 'recap-already-paid')
-  await app.getButton('Search name or handle').click()
-  await app.getField('Search name or handle').fill('ayu')
+  await app.getButton('Search creators').click()
+  await app.getField('Search creators').fill('ayu')
   await saveScreenshot(page, 'recap-search')
-  await app.getField('Search name or handle').fill('zzz')
+  await app.getField('Search creators').fill('zzz')
   await saveScreenshot(page, 'recap-no-match')
 })
 

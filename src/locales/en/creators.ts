@@ -1,6 +1,6 @@
 export const creatorsTexts = {
   title: 'Creator',
-  search: 'Search name or handle',
+  search: 'Search creators',
   status: { active: 'Active', inactive: 'Inactive', left: 'Left' },
   diamondsOfMonth: 'Diamonds · {{month}}',
   noReportYet: 'No report yet',

@@ -2,7 +2,7 @@ import type { creatorsTexts as english } from '@/locales/en/creators'
 
 export const creatorsTexts: typeof english = {
   title: 'Kreator',
-  search: 'Cari nama atau akun',
+  search: 'Cari kreator',
   status: { active: 'Aktif', inactive: 'Nonaktif', left: 'Keluar' },
   diamondsOfMonth: 'Berlian · {{month}}',
   noReportYet: 'Belum ada laporan',
