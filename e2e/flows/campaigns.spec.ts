@@ -108,3 +108,10 @@ test('a draft is deleted after a confirmation', async ({ app, backend }) => {
   await app.getButton('Delete').click()
   await expect(app.getText('No drafts')).toBeVisible()
 })
+
+test("a banner starts from the campaign's title", async ({ app, demoOwner }) => {
+  await app.openAs(demoOwner, '/campaigns')
+  await app.getButton(/^Kopi Senja on stream/).click()
+  await app.getButton('Make a banner').click()
+  await expect(app.getField('Title')).toHaveValue('Kopi Senja on stream')
+})

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Campaign } from '@/api/campaigns'
@@ -7,29 +6,25 @@ import { Badge } from '@/components/primitives/Badge'
 import { Card } from '@/components/primitives/Card'
 import { Pressable } from '@/components/primitives/Pressable'
 import { Text } from '@/components/primitives/Text'
-import type { Tone } from '@/components/primitives/tones'
 import { navigateTo } from '@/navigation/navigate'
 import { CAMPAIGN_TYPE_ICONS } from './campaign-types'
 import { describeQuota, describeSchedule, QuotaProgress } from './QuotaProgress'
-
-function getBadge(
-  { pendingCount, refundIdr }: Campaign,
-  t: TFunction,
-): { label: string; tone: Tone } | undefined {
-  if (pendingCount > 0)
-    return { label: t('campaigns.list.toReview', { pendingCount }), tone: 'warning' }
-  if (refundIdr > 0) return { label: t('campaigns.list.refunded', { refundIdr }), tone: 'success' }
-  return undefined
-}
 
 type Props = { campaign: Campaign }
 
 export function CampaignCard({ campaign }: Props) {
   const { t } = useTranslation()
-  const { id, title, type, status, rewardIdr } = campaign
-  const badge = getBadge(campaign, t)
+  const { id, title, type, status, rewardIdr, pendingCount, refundIdr } = campaign
+  const pending = pendingCount > 0 && t('campaigns.list.toReview', { pendingCount })
+  const refund = refundIdr > 0 && t('campaigns.list.refunded', { refundIdr })
   const terms = `${t(`campaigns.types.${type}.name`)} · ${t('campaigns.rewardEach', { rewardIdr })}`
-  const details = [terms, badge?.label, describeQuota(campaign, t), describeSchedule(campaign, t)]
+  const details = [
+    terms,
+    pending,
+    refund,
+    describeQuota(campaign, t),
+    describeSchedule(campaign, t),
+  ]
   return (
     <Pressable
       label={[title, ...details].filter(Boolean).join(', ')}
@@ -45,9 +40,14 @@ export function CampaignCard({ campaign }: Props) {
             <Text variant="footnote" color="textSecondary">
               {terms}
             </Text>
-            {badge && (
+            {refund && (
+              <Text variant="footnoteStrong" color="success">
+                {refund}
+              </Text>
+            )}
+            {pending && (
               <View className="mt-1.5 items-start">
-                <Badge {...badge} />
+                <Badge label={pending} tone="warning" />
               </View>
             )}
           </View>

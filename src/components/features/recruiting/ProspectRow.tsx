@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import type { Prospect } from '@/api/recruiting'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { Avatar } from '@/components/primitives/Avatar'
@@ -10,10 +10,14 @@ import type { Write } from '@/hooks/useWrite'
 import { formatDate } from '@/lib/dates'
 import { CATEGORY_ICONS } from './prospect-options'
 
+/** On a narrower screen the category icon is left out, so that each detail line fits. */
+const MIN_WIDTH_FOR_ICON = 360
+
 type Props = { prospect: Prospect; invite: Write<Prospect, { invitedAt: string }> }
 
 export function ProspectRow({ prospect, invite }: Props) {
   const { t } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
   const { maskedHandle, maskedContact, category, followerBand, city } = prospect
   const isLatestInvite = invite.input?.id === prospect.id
   // The write's result covers the time until the list has refetched.
@@ -24,7 +28,9 @@ export function ProspectRow({ prospect, invite }: Props) {
       title={maskedHandle}
       description={`${audience}\n${[city, maskedContact].filter(Boolean).join(' · ')}`}
       descriptionLineCount={4}
-      leading={<Avatar icon={CATEGORY_ICONS[category]} />}
+      leading={
+        width / fontScale >= MIN_WIDTH_FOR_ICON && <Avatar icon={CATEGORY_ICONS[category]} />
+      }
       trailing={
         invitedAt ? (
           <View className="items-end gap-1">

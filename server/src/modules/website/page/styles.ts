@@ -27,7 +27,6 @@ section > .secondary { margin-top: -.5rem }
 form { gap: 1rem }
 .field { gap: .25rem }
 input, textarea { min-height: 3rem; padding: .6rem .75rem; border: 1px solid var(--borderStrong); border-radius: 4px; background: none; color: inherit; font: inherit; resize: vertical }
-::placeholder { color: var(--textSecondary); opacity: 1 }
 [aria-invalid] { border-color: var(--accent) }
 .error { color: var(--accent) }
 .alert { padding: .75rem; border-radius: 4px; background: var(--accentSurface); color: var(--accent) }
@@ -39,6 +38,6 @@ input, textarea { min-height: 3rem; padding: .6rem .75rem; border: 1px solid var
   .masthead .button { justify-self: start }
   .emblem { width: clamp(12rem, 26vw, 19rem); margin: 0 3rem 0 0 }
   .columns { grid-template-columns: minmax(0, 1fr) minmax(0, 25rem); align-items: start; gap: 3rem }
-  #apply { position: sticky; top: 1rem }
 }
+@media (min-width: 48rem) and (min-height: 46rem) { #apply { position: sticky; top: 1rem } }
 `
