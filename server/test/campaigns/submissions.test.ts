@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import { eq } from 'drizzle-orm'
 import { beforeEach, expect, test } from 'vitest'
 import { countPendingSubmissions } from '../../src/modules/campaigns/pending-count.js'
+import { notifications } from '../../src/modules/notifications/tables.js'
+import { createClient } from '../support/client.js'
 import { createTestAgency, type TestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
 import {
@@ -142,4 +145,21 @@ test("the platform reads open campaigns and a creator's submissions", async () =
     .expect(200, { items: [submission], nextCursor: null })
   server.clock.set(DEADLINE)
   expect((await server.platform.get(campaignsPath)).body.items).toEqual([])
+})
+
+test('the owner is notified of submissions once a day', async () => {
+  await createSubmissions(server, agency, campaignId, 2)
+  server.clock.advance(86_400_000)
+  await createSubmissions(server, agency, campaignId, 2)
+  const filter = eq(notifications.targetRoute, `/campaigns/${campaignId}`)
+  expect(await server.context.db.$count(notifications, filter)).toBe(2)
+})
+
+test('the simulator submits as a creator who has not submitted yet', async () => {
+  await publishCampaign(agency, { title: 'Simulated' })
+  await agency.createCreator()
+  const simulator = createClient(server.simulator.url)
+  await simulator.post('/actions/send-submission', { title: 'Simulated' }).expect(200)
+  await simulator.post('/actions/send-submission', { title: 'Simulated' }).expect(400)
+  expect(await countPendingSubmissions(server.context, agency.id)).toBe(1)
 })

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { beforeEach, expect, test } from 'vitest'
 import { getFollowerBand, maskContact } from '../../src/modules/talent/anonymization.js'
 import { prospects } from '../../src/modules/talent/tables.js'
+import { createClient } from '../support/client.js'
 import { createTestAgency, type TestAgency } from '../support/test-agency.js'
 import { TEST_TIME, useTestServer } from '../support/test-server.js'
 
@@ -129,4 +130,9 @@ test('the platform updates and removes a prospect', async () => {
   expect(await listIds(agency, { category: 'dance' })).toEqual([id])
   await server.platform.delete(`/platform/prospects/${id}`).expect(200)
   await agency.post(`/prospects/${id}/invite`).expect(404)
+})
+
+test("the simulator's default prospect is accepted", async () => {
+  await createClient(server.simulator.url).post('/actions/add-prospect', {}).expect(200)
+  expect(await server.context.db.$count(prospects)).toBe(1)
 })
