@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { describeError } from '@/api/errors'
-import { REQUEST_TIMEOUT_MS } from '@/api/http'
 import { promotionsApi, type BannerImage } from '@/api/promotions'
 import { useServices } from '@/services/services'
 import { createUploadBody, type UploadFile } from '@/services/upload-file'
@@ -10,7 +9,7 @@ import { useApiQuery } from './useApiQuery'
 import { useWrite } from './useWrite'
 
 const POLL_INTERVAL_MS = 1000
-const UPLOAD_TIMEOUT_MS = 4 * REQUEST_TIMEOUT_MS
+const UPLOAD_TIMEOUT_MS = 60_000
 
 export type BannerPhase = 'uploading' | 'queued' | 'generating'
 
