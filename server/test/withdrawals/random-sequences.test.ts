@@ -19,6 +19,7 @@ const FREQUENT_NAMES: OperationName[] = [
   'approveWithdrawal',
   'payBonuses',
   'addViolation',
+  'attachDeduction',
   'reportTransfer',
 ]
 const WEIGHTED_NAMES = [...OPERATION_NAMES, ...FREQUENT_NAMES]
@@ -61,7 +62,7 @@ test.each(SEEDS)(
   async (seed) => {
     const scenario = await createScenario(seed)
     for (let index = 0; index < STEP_COUNT; index++) {
-      const name = index < 2 ? 'importReport' : scenario.random.pickItem(WEIGHTED_NAMES)
+      const name = index < 4 ? 'importReport' : scenario.random.pickItem(WEIGHTED_NAMES)
       const step = `step ${index}: ${name}`
       server.clock.advance(1000)
       const outcome = await OPERATIONS[name](scenario)

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
-import { bindArray } from '../../db/rows.js'
+import { unnestRows } from '../../db/unnest.js'
 import { ApiError } from '../../http/errors.js'
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.js'
+import { splitIntoChunks } from '../../lib/chunks.js'
 import { maxAmount, sumAmounts } from '../../lib/money.js'
 import type { Month } from '../../lib/months.js'
 import { getRecap } from '../recaps/store.js'
@@ -15,9 +16,6 @@ import { calculateBonusPayout } from './bonus-rule.js'
 import { debitWithdrawals, type WithdrawalDebit } from './debit.js'
 import type { bonusPayoutOutput, bonusPreviewOutput, creatorBonusOutput } from './schemas.js'
 import { withdrawals } from './tables.js'
-
-/** Bounds the synchronous work between two database calls. */
-const WRITE_CHUNK_SIZE = 2000
 
 type BonusPreview = z.input<typeof bonusPreviewOutput>
 
@@ -89,19 +87,17 @@ async function insertPayouts(
   payouts: WithdrawalDebit[],
   paidAt: Date,
 ): Promise<void> {
-  const bindColumn = (field: keyof WithdrawalDebit, type: 'uuid' | 'bigint' | 'text') =>
-    bindArray(
-      payouts.map((payout) => payout[field]),
-      type,
-    )
+  const rows = unnestRows(payouts, {
+    id: 'uuid',
+    creatorId: 'uuid',
+    amountIdr: 'bigint',
+    bankLabel: 'text',
+  })
   await context.db.execute(sql`
     insert into ${withdrawals} (
       agency_id, bonus_month, status, requested_at, decided_at, id, creator_id, amount_idr, bank_label
     )
-    select ${recap.agencyId}, ${recap.month}, 'approved', ${paidAt}, ${paidAt}, * from unnest(
-      ${bindColumn('id', 'uuid')}, ${bindColumn('creatorId', 'uuid')},
-      ${bindColumn('amountIdr', 'bigint')}, ${bindColumn('bankLabel', 'text')}
-    )
+    select ${recap.agencyId}, ${recap.month}, 'approved', ${paidAt}, ${paidAt}, * from ${rows}
   `)
 }
 
@@ -132,8 +128,7 @@ export async function payBonuses(
     })
   }
   const paidAt = context.clock.now()
-  for (let offset = 0; offset < payouts.length; offset += WRITE_CHUNK_SIZE) {
-    const chunk = payouts.slice(offset, offset + WRITE_CHUNK_SIZE)
+  for (const chunk of splitIntoChunks(payouts)) {
     await insertPayouts(context, recap, chunk, paidAt)
     await debitWithdrawals(context, agencyId, chunk)
   }
