@@ -62,6 +62,7 @@ test('batch approval, shortfalls and long content', async ({ app, page, backend 
   const creatorId = await backend.createCreator(agency.account, 'raden.ayu', LONG_NAME)
   const id = await agency.requestWithdrawal(999_999_999_999, creatorId)
   await app.openAs(agency.account, `/pay-bonuses/${MONTH}`)
+  await app.getButton('Top up').waitFor()
   await saveScreenshot(page, 'pay-bonuses-shortfall')
   await app.open('/withdrawals')
   await app.getButton('Select').click()

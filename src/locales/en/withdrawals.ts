@@ -58,7 +58,7 @@ export const withdrawalsTexts = {
     title_one: 'Approve 1 withdrawal',
     title_other: 'Approve {{count}} withdrawals',
     resultTitle: '{{approvedCount}} of {{totalCount}} approved',
-    debited: '{{debitedIdr, rupiah}} left your balance.',
+    debited: '{{debitedIdr, rupiah}} was taken from your balance.',
   },
   detail: {
     title: 'Withdrawal',

@@ -1,10 +1,8 @@
-import { and, count, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
-import { getFirstRow } from '../../db/rows.js'
 import { requireRow } from '../../http/errors.js'
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.js'
-import { MAX_AMOUNT_IDR } from '../../lib/money.js'
 import { creators, type Creator } from '../creators/tables.js'
 import { getBalance } from '../wallet/ledger.js'
 import { getAvailableNet, getAvailableNets } from './available-net.js'
@@ -98,15 +96,9 @@ export async function getPendingSummary(
   context: Context,
   agencyId: string,
 ): Promise<z.input<typeof pendingSummaryOutput>> {
-  const rows = await context.db
-    .select({
-      pendingCount: count(),
-      // The cap keeps the sum of any number of requests within a JSON integer.
-      pendingIdr: sql`least(coalesce(sum(${withdrawals.amountIdr}), 0), ${MAX_AMOUNT_IDR})`.mapWith(
-        BigInt,
-      ),
-    })
-    .from(withdrawals)
-    .where(and(eq(withdrawals.agencyId, agencyId), STATUS_FILTERS.pending))
-  return { ...getFirstRow(rows), balanceIdr: await getBalance(context, agencyId) }
+  const isPending = and(eq(withdrawals.agencyId, agencyId), STATUS_FILTERS.pending)
+  return {
+    pendingCount: await context.db.$count(withdrawals, isPending),
+    balanceIdr: await getBalance(context, agencyId),
+  }
 }

@@ -38,7 +38,7 @@ const getWithdrawals = defineOwnerRoute({
 const getSummary = defineOwnerRoute({
   method: 'get',
   path: '/withdrawals/summary',
-  summary: 'Get the count and sum of pending withdrawals, and the balance',
+  summary: 'Get the count of pending withdrawals, and the balance',
   response: pendingSummaryOutput,
   handle: (context, { session }) => getPendingSummary(context, session.agencyId),
 })

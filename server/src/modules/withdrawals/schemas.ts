@@ -59,7 +59,6 @@ export const creatorWithdrawalsOutput = createPageSchema(withdrawalOutput).exten
 
 export const pendingSummaryOutput = z.object({
   pendingCount: z.int(),
-  pendingIdr: amountOutput,
   balanceIdr: amountOutput,
 })
 

@@ -13,6 +13,7 @@ import { EmptyState } from '@/components/primitives/EmptyState'
 import { PagedList } from '@/components/sections/PagedList'
 import type { ListQuery } from '@/hooks/useApiQuery'
 import { useApproveWithdrawal } from '@/hooks/withdrawals'
+import { exceedsAvailableNet, sumWithdrawals } from '@/lib/withdrawals'
 import { navigateTo } from '@/navigation/navigate'
 
 type Props = {
@@ -25,7 +26,8 @@ export function PendingWithdrawalList({ query, summary, selection }: Props) {
   const { t } = useTranslation()
   const approval = useApproveWithdrawal()
   const [rejection, setRejection] = useState<{ withdrawal: Withdrawal; isOpen: boolean }>()
-  const shortfallIdr = summary ? summary.pendingIdr - summary.balanceIdr : 0
+  const approvable = (query.data ?? []).filter((withdrawal) => !exceedsAvailableNet(withdrawal))
+  const shortfallIdr = summary ? sumWithdrawals(approvable) - summary.balanceIdr : 0
 
   const renderCard = (withdrawal: WithdrawalWithNet): ReactElement =>
     selection.isActive ? (
