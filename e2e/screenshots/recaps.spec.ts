@@ -106,3 +106,11 @@ test('recap-long-content', async ({ app, page, backend }) => {
     await saveScreenshot(page, `${name}-long-provisional-320`)
   }
 })
+
+test('creator-picker', async ({ app, page, demoOwner }) => {
+  await app.openAs(demoOwner, '/violations/new')
+  await app.getButton(/Choose a creator/).click()
+  await saveScreenshot(page, 'creator-picker')
+  await app.getField('Search creators').fill('dinda')
+  await saveScreenshot(page, 'creator-picker-search')
+})
