@@ -13,7 +13,7 @@ import { jobs } from './modules/index.js'
 import {
   authenticateSockets,
   createSocketPublisher,
-  createSocketServer,
+  SocketServer,
 } from './realtime/socket-server.js'
 
 export type ServerOptions = {
@@ -34,7 +34,7 @@ export async function startServer({
   runsJobs = true,
 }: ServerOptions): Promise<RunningServer> {
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE, logger)
-  const io = createSocketServer(pool, logger)
+  const io = new SocketServer(config.DATABASE_URL, logger)
   const context: Context = {
     config,
     clock,

@@ -14,6 +14,7 @@ import { usePendingWritesStore } from '@/stores/pending-writes'
 import { usePinLockStore } from '@/stores/pin-lock'
 import { usePinPromptStore } from '@/stores/pin-prompt'
 import { usePreferencesStore } from '@/stores/preferences'
+import { usePushInvitationStore, usePushPermissionStore } from '@/stores/push'
 import { useSessionStore, useTokenStore } from '@/stores/session'
 import { InMemoryApi } from '../../dev/in-memory-api'
 import { createTestServices } from './test-services'
@@ -24,6 +25,8 @@ const STORES = [
   usePinLockStore,
   usePinPromptStore,
   usePreferencesStore,
+  usePushInvitationStore,
+  usePushPermissionStore,
   useSessionStore,
   useTokenStore,
 ] as StoreApi<object>[]

@@ -1,4 +1,3 @@
-import type { Pool } from 'pg'
 import type { Logger } from 'pino'
 import { Server } from 'socket.io'
 import type { Context } from '../context.js'
@@ -14,7 +13,7 @@ const MAX_CLIENT_MESSAGE_BYTES = 4096
 const getAgencyRoom = (agencyId: string): string => `agency:${agencyId}`
 const getSessionRoom = (sessionId: string): string => `session:${sessionId}`
 
-class SocketServer extends Server {
+export class SocketServer extends Server {
   private readonly postgresAdapter: PostgresAdapter
 
   constructor(databaseUrl: string, logger: Logger) {
@@ -29,11 +28,6 @@ class SocketServer extends Server {
     await super.close()
     await this.postgresAdapter.closeConnections()
   }
-}
-
-/** The socket server connects to the database of `pool`, with connections of its own. */
-export function createSocketServer(pool: Pool, logger: Logger): Server {
-  return new SocketServer(String(pool.options.connectionString), logger)
 }
 
 export function createSocketPublisher(io: Server): Publisher {
