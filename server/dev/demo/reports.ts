@@ -1,6 +1,7 @@
 import type { Context } from '../../src/context.js'
 import { countDaysInMonth, getMonthStart, shiftMonth, type Month } from '../../src/lib/months.js'
 import { commitPreview } from '../../src/modules/reports/confirmation.js'
+import { packFile } from '../../src/modules/reports/files.js'
 import { parseFile } from '../../src/modules/reports/parser/parse-file.js'
 import { createPreview } from '../../src/modules/reports/previews.js'
 import type { DemoAgency } from './agency.js'
@@ -59,7 +60,13 @@ export async function seedReports(context: Context, agency: DemoAgency): Promise
       content: createCsv(agency, month, upload),
     }
     const parsedReport = await parseFile({ content: file.content, knownMappings: {} })
-    const preview = await createPreview(pastContext, session, file, parsedReport, month)
+    const preview = await createPreview(
+      pastContext,
+      session,
+      await packFile(file),
+      parsedReport,
+      month,
+    )
     await commitPreview(pastContext, session, preview, upload.monthsAgo > 1)
   }
 }

@@ -10,7 +10,7 @@ import type { ReportRow } from './row-checks.js'
 import { saveRows } from './rows.js'
 import type { importOutput } from './schemas.js'
 import { summariseImport } from './summary.js'
-import { reportFiles, reportImports, type ReportImport } from './tables.js'
+import { reportImports, type ReportImport } from './tables.js'
 
 export type Preview = { report: ReportImport; calculation: ImportCalculation }
 
@@ -46,11 +46,6 @@ export async function lockPreview(
   const report = await lockImport(context, agencyId, id)
   if (report.status === 'previewed') return report
   throw new ApiError(409, 'report_confirmed', 'The report is confirmed and cannot be edited.')
-}
-
-export async function getFileContent(context: Context, { fileId }: ReportImport): Promise<Buffer> {
-  const files = await context.db.select().from(reportFiles).where(eq(reportFiles.id, fileId))
-  return requireRow(files, 'report file').content
 }
 
 /** Calculates `rows` and stores the import with its summary, row outcomes and net changes. */

@@ -8,7 +8,8 @@ import type { Month } from '../../lib/months.js'
 import type { Session } from '../auth/sessions.js'
 import type { ImportSettings } from './calculation.js'
 import { getLastMonth, resolveMonth } from './coverage.js'
-import { getFileContent, getImport, lockPreview, savePreview, type Preview } from './imports.js'
+import { getFileContent, packFile, type PackedFile } from './files.js'
+import { getImport, lockPreview, savePreview, type Preview } from './imports.js'
 import { assertMappingFits, loadMappings, saveMapping } from './mappings.js'
 import { parseReport } from './parser/parse-report.js'
 import type { ColumnMapping, ParsedReport } from './parser/types.js'
@@ -16,18 +17,11 @@ import { loadRows, toReportRows } from './rows.js'
 import type { previewSettingsInput } from './schemas.js'
 import { reportFiles, reportRows, type ReportImport } from './tables.js'
 
-const MAX_FILE_NAME_LENGTH = 200
-
-function normalizeFileName(name: string): string {
-  const characters = Array.from(name.replace(/[\p{Control}\p{Surrogate}]/gu, ''))
-  return characters.slice(-MAX_FILE_NAME_LENGTH).join('') || 'report'
-}
-
 /** Stores `file` and the preview of its parsed content. */
 export function createPreview(
   context: Context,
   { agencyId, timeZone }: Session,
-  file: UploadedFile,
+  file: PackedFile,
   { rows, ...layout }: ParsedReport,
   chosenMonth: Month | undefined,
 ): Promise<Preview> {
@@ -39,7 +33,7 @@ export function createPreview(
     status: 'previewed',
     origin: 'upload',
     fileId: randomUUID(),
-    fileName: normalizeFileName(file.name),
+    fileName: file.name,
     uploadedAt: now,
     layout,
     chosenTermsSource: null,
@@ -47,7 +41,9 @@ export function createPreview(
     updatedAt: now,
   }
   return runInTransaction(context, async (context) => {
-    await context.db.insert(reportFiles).values({ id: settings.fileId, content: file.content })
+    await context.db
+      .insert(reportFiles)
+      .values({ id: settings.fileId, content: file.gzippedContent })
     return savePreview(context, settings, await toReportRows(rows), timeZone)
   })
 }
@@ -59,8 +55,11 @@ export async function uploadReport(
   chosenMonth: Month | undefined,
 ): Promise<ReportImport> {
   const knownMappings = await loadMappings(context, session.agencyId)
-  const parsedReport = await parseReport({ content: file.content, knownMappings })
-  return (await createPreview(context, session, file, parsedReport, chosenMonth)).report
+  const [parsedReport, packedFile] = await Promise.all([
+    parseReport({ content: file.content, knownMappings }),
+    packFile(file),
+  ])
+  return (await createPreview(context, session, packedFile, parsedReport, chosenMonth)).report
 }
 
 async function parseWithMapping(
@@ -69,7 +68,7 @@ async function parseWithMapping(
   mapping: ColumnMapping,
 ): Promise<ParsedReport> {
   assertMappingFits(mapping, report.layout.headers)
-  const content = await getFileContent(context, report)
+  const content = await getFileContent(context, report.fileId)
   return parseReport({ content, knownMappings: { [report.layout.headerSignature]: mapping } })
 }
 

@@ -5,8 +5,9 @@ import { createPageSchema, pageQuery } from '../../http/pagination.js'
 import { amountOutput, idParams, monthParams, monthSchema } from '../../http/schemas.js'
 import type { ServerModule } from '../module.js'
 import { deleteAbandonedPreviewsJob } from './cleanup.js'
+import { getFileContent } from './files.js'
 import { listVersions, previewRecalculation, previewRestore } from './history.js'
-import { describeImport, getFileContent, getImport } from './imports.js'
+import { describeImport, getImport } from './imports.js'
 import { setPaidMark } from './paid-mark.js'
 import { previewRoutes } from './preview-routes.js'
 import { remindMissingReportsJob } from './reminder.js'
@@ -34,7 +35,7 @@ const getFile = defineOwnerRoute({
   response: BINARY_TYPE,
   async handle(context, { session, params }) {
     const report = await getImport(context, session.agencyId, params.id)
-    const content = await getFileContent(context, report)
+    const content = await getFileContent(context, report.fileId)
     return { content, contentType: BINARY_TYPE, fileName: report.fileName }
   },
 })

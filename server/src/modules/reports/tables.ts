@@ -30,6 +30,7 @@ export type FileLayout = Omit<ParsedReport, 'rows'>
 
 export const reportFiles = pgTable('report_files', {
   id: idColumn(),
+  /** The uploaded bytes, gzipped. */
   content: bytesColumn().notNull(),
 })
 

@@ -7,7 +7,7 @@ import { formatHours, formatInteger } from '@/lib/format'
 import { describeRow, getRowTitle, isRowResolvable } from './describe-row'
 
 const COLUMNS = [
-  { field: 'diamonds', key: 'diamonds', format: formatInteger, classes: 'min-w-[64px] max-w-28' },
+  { field: 'diamonds', key: 'diamonds', format: formatInteger, classes: 'min-w-[64px] max-w-32' },
   { field: 'duration', key: 'liveMinutes', format: formatHours, classes: 'min-w-[46px] max-w-20' },
   { field: 'validDays', key: 'validDays', format: formatInteger, classes: 'min-w-[36px] max-w-16' },
 ] as const
@@ -54,7 +54,7 @@ export function PreviewTableRow({ row, isLast, onResolve }: Props) {
   const content = (
     <>
       <View className="flex-row gap-2">
-        <Text variant="numeric" numberOfLines={2} className="flex-1">
+        <Text variant="numeric" numberOfLines={2} className="min-w-0 flex-1">
           {getRowTitle(row)}
         </Text>
         {cells.map(({ field, classes, text, isInvalid }) => (
