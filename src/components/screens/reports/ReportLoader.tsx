@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import type { Report } from '@/api/reports'
-import { QueryContent } from '@/components/features/common/QueryContent'
 import { RowsSkeleton } from '@/components/primitives/Skeleton'
-import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
+import { PendingScreen } from '@/components/sections/PendingScreen'
 import { useReport } from '@/hooks/reports'
 
 export type LoadedReport = { report: Report; query: UseQueryResult<Report> }
@@ -20,11 +19,5 @@ export function ReportLoader({ id, title, children }: Props) {
       <RowsSkeleton />
     </>
   )
-  return (
-    <ScrollingScreen title={title} query={query}>
-      <QueryContent query={query} skeleton={skeleton}>
-        {() => null}
-      </QueryContent>
-    </ScrollingScreen>
-  )
+  return <PendingScreen title={title} query={query} skeleton={skeleton} />
 }
