@@ -16,6 +16,9 @@ import {
   SocketServer,
 } from './realtime/socket-server.js'
 
+/** Longer than a proxy's usual 60 s, so that it never reuses a connection as the server closes it. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000
+
 export type ServerOptions = {
   config: Config
   clock: Clock
@@ -43,7 +46,10 @@ export async function startServer({
     db: createDatabase(pool),
     publisher: createSocketPublisher(io),
   }
-  const httpServer = createServer(createApp(context, middleware))
+  const httpServer = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createApp(context, middleware),
+  )
   authenticateSockets(io, context)
   io.attach(httpServer)
   const worker = runsJobs ? await startWorker(context, jobs) : undefined
@@ -54,7 +60,13 @@ export async function startServer({
     port: (httpServer.address() as AddressInfo).port,
     /** Stops accepting connections, then waits for the requests and jobs in progress. */
     async stop() {
+      // A client could otherwise keep sending requests on a connection that is already open.
+      httpServer.prependListener('request', (_request, response) =>
+        response.setHeader('Connection', 'close'),
+      )
+      const idleConnectionSweep = setInterval(() => httpServer.closeIdleConnections(), 100)
       await Promise.all([io.close(), worker?.stop()])
+      clearInterval(idleConnectionSweep)
       await pool.end()
     },
   }
