@@ -1,12 +1,19 @@
 import '@expo/metro-runtime'
 import { registerRootComponent } from 'expo'
 import { App } from '@/App'
+import { Galleries } from './galleries/Galleries'
+import { useIsGalleryOpen } from './galleries/useIsGalleryOpen'
 import { SampleReportButton } from './sample-report'
 import { devServices } from './services'
 
-registerRootComponent(() => (
-  <>
-    <App services={devServices} />
-    <SampleReportButton />
-  </>
-))
+function DevRoot() {
+  if (useIsGalleryOpen()) return <Galleries services={devServices} />
+  return (
+    <>
+      <App services={devServices} />
+      <SampleReportButton />
+    </>
+  )
+}
+
+registerRootComponent(DevRoot)
