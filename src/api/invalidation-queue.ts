@@ -1,36 +1,45 @@
-import { invalidateQueries } from './query-client'
+import type { Query } from '@tanstack/react-query'
+import { isLongList } from './list-pages'
+import { isUnderPrefix, queryClient } from './query-client'
 
-const FLUSH_DELAY_MS = 250
+const FIRST_FLUSH_DELAY_MS = 250
+const NEXT_FLUSH_DELAY_MS = 2000
 
 export type InvalidationQueue = {
   addPrefixes: (pathPrefixes: string[]) => void
   clear: () => void
 }
 
+/** A long list costs a request per page, so it is only marked stale until its next visit. */
+async function invalidatePrefixes(pathPrefixes: string[]): Promise<void> {
+  const isAffected = (query: Query): boolean =>
+    pathPrefixes.some((prefix) => isUnderPrefix(query, prefix))
+  await queryClient.invalidateQueries({ predicate: isAffected, refetchType: 'none' })
+  await queryClient.refetchQueries({
+    type: 'active',
+    predicate: (query) => isAffected(query) && !isLongList(query.state.data),
+  })
+}
+
 /**
- * Batches invalidations. An invalidation restarts a refetch in progress, so without batching a
- * burst of events on a slow connection would let none finish.
+ * Batches the invalidations of server events. An invalidation restarts a refetch in progress, so
+ * without batching a burst of events on a slow connection would let none finish.
  */
 export function createInvalidationQueue(): InvalidationQueue {
   const pendingPrefixes = new Set<string>()
   let timer: ReturnType<typeof setTimeout> | undefined
 
-  function scheduleFlush(): void {
-    if (pendingPrefixes.size > 0) timer ??= setTimeout(flushPrefixes, FLUSH_DELAY_MS)
-  }
-
   async function flushPrefixes(): Promise<void> {
-    const prefixes = pendingPrefixes.has('/') ? ['/'] : [...pendingPrefixes]
+    const prefixes = [...pendingPrefixes]
     pendingPrefixes.clear()
-    await Promise.all(prefixes.map((prefix) => invalidateQueries(prefix)))
-    timer = undefined
-    scheduleFlush()
+    await invalidatePrefixes(prefixes)
+    timer = pendingPrefixes.size > 0 ? setTimeout(flushPrefixes, NEXT_FLUSH_DELAY_MS) : undefined
   }
 
   return {
     addPrefixes(pathPrefixes) {
       for (const prefix of pathPrefixes) pendingPrefixes.add(prefix)
-      scheduleFlush()
+      timer ??= setTimeout(flushPrefixes, FIRST_FLUSH_DELAY_MS)
     },
     clear() {
       clearTimeout(timer)

@@ -1,8 +1,9 @@
-import { QueryCache, QueryClient, queryOptions } from '@tanstack/react-query'
+import { QueryCache, QueryClient, queryOptions, type Query } from '@tanstack/react-query'
 import i18next from 'i18next'
 import { showToast } from '@/lib/toast'
 import { toApiError } from './errors'
 import { sendRequest } from './http'
+import { isLongList, trimPages } from './list-pages'
 import type { ApiRequest } from './request'
 
 function offerRetryAfterTimeout(error: unknown): void {
@@ -36,9 +37,19 @@ export function createQueryOptions<Result>(request: ApiRequest<Result>) {
   })
 }
 
+export const isUnderPrefix = (query: Query, pathPrefix: string): boolean =>
+  String(query.queryKey[0]).startsWith(pathPrefix)
+
 /** Marks the queries under `pathPrefix` stale. Those on the visible screen refetch at once. */
 export function invalidateQueries(pathPrefix = '/'): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: (query) => String(query.queryKey[0]).startsWith(pathPrefix),
-  })
+  return queryClient.invalidateQueries({ predicate: (query) => isUnderPrefix(query, pathPrefix) })
+}
+
+/** For pull-to-refresh. The visible list is then at its top, so its later pages are dropped. */
+export function refreshQueries(): Promise<void> {
+  queryClient.setQueriesData(
+    { type: 'active', predicate: (query) => isLongList(query.state.data) },
+    trimPages,
+  )
+  return invalidateQueries()
 }

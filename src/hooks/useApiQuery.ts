@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query'
 import { sendRequest } from '@/api/http'
+import { NEXT_PAGE_LIMIT } from '@/api/list-pages'
 import { createQueryOptions } from '@/api/query-client'
 import type { ApiRequest } from '@/api/request'
 import type { Page } from '@/api/types'
@@ -54,8 +55,10 @@ export function useApiList<Item>(
 ): ListQuery<Item> {
   return useInfiniteQuery({
     queryKey: [request.path, request.query ?? {}, 'pages'],
-    queryFn: ({ pageParam, signal }) =>
-      sendRequest({ ...request, query: { ...request.query, cursor: pageParam } }, { signal }),
+    queryFn({ pageParam: cursor, signal }) {
+      const pageQuery = cursor ? { cursor, limit: NEXT_PAGE_LIMIT } : {}
+      return sendRequest({ ...request, query: { ...request.query, ...pageQuery } }, { signal })
+    },
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages<Item>,

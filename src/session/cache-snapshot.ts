@@ -1,49 +1,55 @@
-import type { DehydratedState, InfiniteData } from '@tanstack/react-query'
+import type { DehydratedState } from '@tanstack/react-query'
 import type { PersistedClient } from '@tanstack/react-query-persist-client'
+import { trimPages } from '@/api/list-pages'
 
 /** Android's AsyncStorage cannot read back a value of more than 2 MB. */
 export const MAX_SNAPSHOT_LENGTH = 1_200_000
-const MAX_PAGE_COUNT = 3
 
 type StoredQuery = DehydratedState['queries'][number]
 
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data
-}
+/** The JSON of a snapshot's queries by their version, which the next snapshot reuses. */
+type SnapshotEntries = Map<string, string>
+
+const getVersion = ({ queryHash, state }: StoredQuery): string =>
+  [queryHash, state.dataUpdatedAt, state.dataUpdateCount, state.isInvalidated].join()
 
 /** Keeps a list's first pages, and stores data whose refetch failed as a plain success. */
-function trimQuery(query: StoredQuery): StoredQuery {
-  const { data } = query.state
-  const trimmedData = isPagedData(data)
-    ? {
-        pages: data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : data
-  return {
+function serializeQuery(query: StoredQuery): string {
+  return JSON.stringify({
     ...query,
     state: {
       ...query.state,
-      data: trimmedData,
+      data: trimPages(query.state.data),
       status: 'success',
       error: null,
       fetchFailureReason: null,
     },
-  }
+  })
 }
 
-/** Serialises the most recently updated queries that fit in `MAX_SNAPSHOT_LENGTH` characters. */
-export function serializeSnapshot(client: PersistedClient): string {
-  const newestFirst = [...client.clientState.queries].sort(
+/** Serialises the most recently updated `queries` that fit in `MAX_SNAPSHOT_LENGTH` characters. */
+function createEntries(queries: StoredQuery[], previousEntries: SnapshotEntries): SnapshotEntries {
+  const newestFirst = [...queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   )
-  const queries: StoredQuery[] = []
-  let remainingLength = MAX_SNAPSHOT_LENGTH
-  for (const query of newestFirst.map(trimQuery)) {
-    const { length } = JSON.stringify(query)
-    if (length > remainingLength) continue
-    remainingLength -= length
-    queries.push(query)
+  const entries: SnapshotEntries = new Map()
+  let length = 0
+  for (const query of newestFirst) {
+    const version = getVersion(query)
+    const json = previousEntries.get(version) ?? serializeQuery(query)
+    length += json.length
+    if (length > MAX_SNAPSHOT_LENGTH) break
+    entries.set(version, json)
   }
-  return JSON.stringify({ ...client, clientState: { queries, mutations: [] } })
+  return entries
+}
+
+/** The returned function serialises only the queries that changed since its previous call. */
+export function createSnapshotSerializer(): (client: PersistedClient) => string {
+  let entries: SnapshotEntries = new Map()
+  return ({ timestamp, buster, clientState }) => {
+    entries = createEntries(clientState.queries, entries)
+    const stateJson = `{"mutations":[],"queries":[${[...entries.values()].join()}]}`
+    return `{"timestamp":${timestamp},"buster":${JSON.stringify(buster)},"clientState":${stateJson}}`
+  }
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react'
 import { RefreshControl, type RefreshControlProps } from 'react-native'
-import { invalidateQueries } from '@/api/query-client'
+import { refreshQueries } from '@/api/query-client'
 import { probeServer } from '@/session/connectivity'
 import { useIsOffline } from '@/stores/connectivity'
 import { useColors } from '@/tokens/theme'
@@ -13,7 +13,7 @@ export function useRefreshControl(): ReactElement<RefreshControlProps> {
 
   async function refreshScreen(): Promise<void> {
     setIsRefreshing(true)
-    await (isOffline ? probeServer() : invalidateQueries())
+    await (isOffline ? probeServer() : refreshQueries())
     setIsRefreshing(false)
   }
 

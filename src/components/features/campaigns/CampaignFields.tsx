@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -11,7 +12,8 @@ import { CampaignTypePicker } from './CampaignTypePicker'
 
 type Props = { control: CampaignControl }
 
-export function CampaignFields({ control }: Props) {
+/** Memoised, since the editor renders for each new quote. */
+export const CampaignFields = memo(function CampaignFields({ control }: Props) {
   const { t } = useTranslation()
   const { value: type, onChange: changeType } = useController({ control, name: 'type' }).field
   return (
@@ -48,4 +50,4 @@ export function CampaignFields({ control }: Props) {
       />
     </>
   )
-}
+})

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import type { Submission } from '@/api/campaigns'
@@ -25,7 +25,6 @@ export function RejectSubmissionsSheet({ batch, onClose }: Props) {
     resolver: zodResolver(rejectionSchema),
     defaultValues: { reason: '' },
   })
-  const reason = useWatch({ control, name: 'reason' })
   const presets = PRESET_KEYS.map((key) => t(`campaigns.review.presets.${key}`))
   const submissionIds = batch.map(({ id }) => id)
   return (
@@ -41,12 +40,18 @@ export function RejectSubmissionsSheet({ batch, onClose }: Props) {
       submitLabel={t('campaigns.review.reject')}
       onSubmit={handleSubmit((values) => reject.submit({ ...values, submissionIds }))}
     >
-      <ChipGroup
-        label={t('campaigns.review.commonReasons')}
-        layout="wrap"
-        options={presets.map((preset) => ({ value: preset, label: preset }))}
-        value={reason}
-        onChange={(preset) => setValue('reason', preset, { shouldValidate: true })}
+      <Watch
+        control={control}
+        name="reason"
+        render={(reason) => (
+          <ChipGroup
+            label={t('campaigns.review.commonReasons')}
+            layout="wrap"
+            options={presets.map((preset) => ({ value: preset, label: preset }))}
+            value={reason}
+            onChange={(preset) => setValue('reason', preset, { shouldValidate: true })}
+          />
+        )}
       />
       <FormTextField
         control={control}

@@ -40,7 +40,7 @@ export function LevelFormFooter({ form }: Props) {
         isLoading={save.isPending}
         onPress={form.handleSubmit(({ levels }) => save.submit(levels))}
       />
-      <DiscardGuard hasChanges={isDirty} />
+      <DiscardGuard control={form.control} />
     </>
   )
 }

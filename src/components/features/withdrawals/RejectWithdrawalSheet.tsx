@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import inputLimits from '@/api/input-limits.json'
@@ -26,7 +26,6 @@ export function RejectWithdrawalSheet({ withdrawal, isOpen, onClose }: Props) {
     resolver: zodResolver(rejectionSchema),
     defaultValues: { reason: '' },
   })
-  const typedReason = useWatch({ control, name: 'reason' })
   const { displayName, amountIdr } = withdrawal
   return (
     <WriteSheet
@@ -39,15 +38,21 @@ export function RejectWithdrawalSheet({ withdrawal, isOpen, onClose }: Props) {
       onSubmit={handleSubmit(({ reason }) => rejection.submit(reason))}
     >
       <FormTextField control={control} name="reason" label={t('withdrawals.reason')} multiline />
-      <ChipGroup
-        label={t('withdrawals.rejection.commonReasons')}
-        layout="wrap"
-        options={COMMON_REASONS.map((key) => {
-          const label = t(`withdrawals.rejection.reasons.${key}`)
-          return { label, value: label }
-        })}
-        value={typedReason}
-        onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
+      <Watch
+        control={control}
+        name="reason"
+        render={(typedReason) => (
+          <ChipGroup
+            label={t('withdrawals.rejection.commonReasons')}
+            layout="wrap"
+            options={COMMON_REASONS.map((key) => {
+              const label = t(`withdrawals.rejection.reasons.${key}`)
+              return { label, value: label }
+            })}
+            value={typedReason}
+            onChange={(reason) => setValue('reason', reason, { shouldValidate: true })}
+          />
+        )}
       />
     </WriteSheet>
   )

@@ -15,7 +15,7 @@ type Props = { draft?: Campaign }
 
 export function CampaignEditor({ draft }: Props) {
   const { t } = useTranslation()
-  const { control, handleSubmit, formState, getValues, reset } = useCampaignForm(draft)
+  const { control, handleSubmit, getValues, reset } = useCampaignForm(draft)
   const quote = useFormQuote(control)
   const { draftId, submit, pendingAction } = useDraftWrites(draft?.id, {
     onSaved(isFinal) {
@@ -44,7 +44,7 @@ export function CampaignEditor({ draft }: Props) {
     >
       <CampaignFields control={control} />
       <CostBreakdown quote={quote} />
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <DiscardGuard control={control} />
     </ScrollingScreen>
   )
 }

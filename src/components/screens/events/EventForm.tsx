@@ -25,7 +25,7 @@ type Props = { event?: EventDetail; onSaved: (event: EventDetail) => void }
 export function EventForm({ event, onSaved }: Props) {
   const { t } = useTranslation()
   const save = useSaveEvent(event?.id, onSaved)
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(eventFormSchema),
     defaultValues: createDefaultValues(event),
   })
@@ -76,7 +76,7 @@ export function EventForm({ event, onSaved }: Props) {
       />
       <SectionLabel label={t('events.prizes')} />
       <PrizeTierFields control={control} />
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <DiscardGuard control={control} />
     </ScrollingScreen>
   )
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm, useWatch, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { DiscardGuard } from '@/components/features/common/DiscardGuard'
@@ -21,7 +21,7 @@ const DEFAULT_DAYS = 7
 
 export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
   const { t } = useTranslation()
-  const { control, handleSubmit, trigger, formState } = useForm({
+  const { control, handleSubmit, getValues, trigger, formState } = useForm({
     resolver: zodResolver(promotionFormSchema),
     mode: 'onTouched',
     defaultValues: {
@@ -30,7 +30,7 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
       days: DEFAULT_DAYS,
     },
   })
-  const [title, enteredDays] = useWatch({ control, name: ['title', 'days'] })
+  const enteredDays = useWatch({ control, name: 'days' })
   const days = promotionFormSchema.shape.days.safeParse(enteredDays).data
   const banner = useBannerDraft()
   const quoteQuery = usePromotionQuote(days)
@@ -41,7 +41,7 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
   async function generateBanner(): Promise<void> {
     if (!(await trigger('title', { shouldFocus: true }))) return
     Keyboard.dismiss()
-    banner.generateImage(title.trim())
+    banner.generateImage(getValues('title').trim())
   }
 
   const submitForm = handleSubmit((values) => {
@@ -83,11 +83,17 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
         label={t('promotions.form.titleField')}
         placeholder={t('promotions.form.titleExample')}
       />
-      <BannerField
-        draft={banner}
-        title={title}
-        isRequiredErrorShown={formState.isSubmitted}
-        onGenerate={generateBanner}
+      <Watch
+        control={control}
+        name="title"
+        render={(title) => (
+          <BannerField
+            draft={banner}
+            title={title}
+            isRequiredErrorShown={formState.isSubmitted}
+            onGenerate={generateBanner}
+          />
+        )}
       />
       <FormTextField
         control={control}
@@ -109,7 +115,7 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
           {(data) => <PromotionCost quote={data} />}
         </QueryContent>
       )}
-      <DiscardGuard hasChanges={formState.isDirty || banner.image !== undefined} />
+      <DiscardGuard control={control} hasOtherChanges={banner.image !== undefined} />
     </ScrollingScreen>
   )
 }

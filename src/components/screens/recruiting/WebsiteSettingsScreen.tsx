@@ -28,7 +28,7 @@ export function WebsiteSettingsScreen() {
   const { t } = useTranslation()
   const website = useWebsite()
   const saveWebsite = useSaveWebsite(closeForm)
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(settingsSchema),
     defaultValues: { introduction: '', showsBonusLevels: false, showsEvents: false },
     values: settingsSchema.safeParse(website.data).data,
@@ -81,7 +81,7 @@ export function WebsiteSettingsScreen() {
           </>
         )}
       </QueryContent>
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <DiscardGuard control={control} />
     </ScrollingScreen>
   )
 }

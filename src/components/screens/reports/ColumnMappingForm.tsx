@@ -20,7 +20,7 @@ type Props = { report: Report; onSaved?: () => void }
 export function ColumnMappingForm({ report, onSaved }: Props) {
   const { t } = useTranslation()
   const update = useUpdatePreview(report.id, { onSuccess: onSaved })
-  const { control, handleSubmit, formState } = useForm({ defaultValues: report.mapping })
+  const { control, handleSubmit } = useForm({ defaultValues: report.mapping })
   const isRequired = (field: ReportField): boolean =>
     REQUIRED_FIELDS.includes(field) || report.missingFields.includes(field)
 
@@ -90,7 +90,7 @@ export function ColumnMappingForm({ report, onSaved }: Props) {
         )}
       />
       {OTHER_FIELDS.map(renderColumnField)}
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <DiscardGuard control={control} />
     </ScrollingScreen>
   )
 }

@@ -120,7 +120,7 @@ export function AddViolationScreen({ route }: ScreenProps<'AddViolation'>) {
           }
         </QueryContent>
       )}
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <DiscardGuard control={control} />
     </ScrollingScreen>
   )
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useForm, useWatch } from 'react-hook-form'
+import { useForm, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
 import inputLimits from '@/api/input-limits.json'
@@ -36,7 +36,6 @@ export function TopUpFormScreen({ route }: ScreenProps<'TopUp'>) {
     resolver: zodResolver(formSchema),
     defaultValues: { amountIdr: getInitialAmount(route.params?.amountIdr) },
   })
-  const amountIdr = useWatch({ control, name: 'amountIdr' })
   const topUp = useStartTopUp(({ id, status, checkoutUrl }) => {
     replaceWith('TransactionDetail', { id })
     if (status === 'pending' && checkoutUrl) void openCheckout(checkoutUrl)
@@ -68,11 +67,19 @@ export function TopUpFormScreen({ route }: ScreenProps<'TopUp'>) {
         label={t('wallet.topUp.amount')}
         hint={t('wallet.topUp.limits', AMOUNT_LIMITS)}
       />
-      <TopUpPresets
-        amountIdr={amountIdr}
-        onChange={(preset) => setValue('amountIdr', preset, { shouldValidate: true })}
+      <Watch
+        control={control}
+        name="amountIdr"
+        render={(amountIdr) => (
+          <>
+            <TopUpPresets
+              amountIdr={amountIdr}
+              onChange={(preset) => setValue('amountIdr', preset, { shouldValidate: true })}
+            />
+            <TopUpPreview amountIdr={amountIdr ?? 0} />
+          </>
+        )}
       />
-      <TopUpPreview amountIdr={amountIdr ?? 0} />
       <Text variant="footnote" color="textSecondary">
         {t('wallet.topUp.explanation')}
       </Text>
