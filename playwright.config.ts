@@ -19,6 +19,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', fullyParallel: true },
+    { name: 'bench', testDir: 'e2e/bench' },
   ],
   use: {
     viewport: { width: 390, height: 844 },
