@@ -107,7 +107,6 @@ test('an owner replaces a month after seeing the changes, then restores it', asy
   await app.getButton('Import history').click()
   await app.getButton(/^Version 1/).click()
   await app.getButton('Restore this version').click()
-  await app.getButton('Review changes').click()
   await confirmReplacement(app, 'Restore and calculate')
   await expect(app.getField('Net to creators, Rp 9.000')).toBeVisible()
 })
@@ -127,7 +126,6 @@ test('a month marked as paid with the PIN keeps its levels until the owner choos
   await expect(paidMark).toBeChecked()
 
   await app.getButton('Recalculate').click()
-  await app.getButton('Review changes').click()
   await expect(app.getText("Nobody's net changes")).toBeVisible()
   await page.getByRole('switch', { name: 'Use current rate and levels' }).click()
   await expect(app.getField('Difference, +Rp 200.000')).toBeVisible()

@@ -51,6 +51,11 @@ export class AppDriver {
     for (const digit of pin) await this.getButton(digit).click()
   }
 
+  async confirmWithPin(buttonName: string): Promise<void> {
+    await this.getButton(buttonName).click()
+    await this.enterPin()
+  }
+
   async openMenuItem(label: string): Promise<void> {
     await this.getButton('Open menu').click()
     await this.page.getByRole('menuitem', { name: label }).click()

@@ -26,6 +26,13 @@ export function openPreview(report: Report): void {
   navigateTo('ReportPreview', { id: report.id })
 }
 
+/** A stored file's rows were checked at its import, so they are shown only if some are skipped. */
+function openStoredPreview(report: Report): void {
+  const hasProblems = report.blocker !== null || report.skippedRowCount > 0
+  cacheReport(report)
+  navigateTo(hasProblems ? 'ReportPreview' : 'ReplaceReport', { id: report.id })
+}
+
 export function useReport(id: string): UseQueryResult<Report> {
   return useApiQuery(reportsApi.getReport(id))
 }
@@ -107,7 +114,7 @@ export function usePreviewRestore(onSuccess: () => void): Write<string> {
     invalidates: [],
     onSuccess(report) {
       onSuccess()
-      openPreview(report)
+      openStoredPreview(report)
     },
   })
 }
@@ -116,7 +123,7 @@ export function usePreviewRecalculation(): Write<string> {
   return useWrite({
     request: reportsApi.previewRecalculation,
     invalidates: [],
-    onSuccess: openPreview,
+    onSuccess: openStoredPreview,
   })
 }
 

@@ -8,6 +8,11 @@ import { useSocketConnection } from './useSocketConnection'
 import { useSocketEvent } from './useSocketEvent'
 
 const WITHDRAWAL_PREFIXES = ['/withdrawals', '/creators', '/home', '/badges']
+const RESOURCE_PREFIXES = {
+  submissions: ['/campaigns', '/badges'],
+  withdrawals: ['/withdrawals'],
+  wallet: ['/'],
+}
 
 /** Connects the socket and push notifications for as long as an owner is signed in. */
 export function useLiveUpdates(): void {
@@ -19,6 +24,9 @@ export function useLiveUpdates(): void {
 
   useSocketEvent('leaderboard:update', applyLeaderboardUpdate)
   useSocketEvent('withdrawal:new', () => queue.addPrefixes(WITHDRAWAL_PREFIXES))
+  useSocketEvent('records:changed', ({ resource }) =>
+    queue.addPrefixes(RESOURCE_PREFIXES[resource]),
+  )
   // A notification can concern any record. Only the visible screen's queries refetch.
   useSocketEvent('notification:new', () => queue.addPrefixes(['/']))
   useSocketEvent('sync:required', () => queue.addPrefixes(['/']))

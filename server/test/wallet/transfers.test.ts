@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest'
 import { runContended } from '../support/lock-contention.js'
 import { createTestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
+import { connectSocket } from '../support/test-socket.js'
 
 const server = useTestServer()
 
@@ -14,6 +15,15 @@ describe('a settlement', () => {
     const sendSettlement = () => server.platform.put(path, body).expect(200)
     await runContended(server, agency.id, [sendSettlement, sendSettlement, sendSettlement])
     await agency.get('/wallet').expect(200, { balanceIdr: 5_000_000, owedIdr: 0 })
+  })
+
+  it("is announced on the agency's socket", async () => {
+    const agency = await createTestAgency(server)
+    const client = await connectSocket(server.url, agency.token)
+    await server.platform
+      .put(`/platform/settlements/${randomUUID()}`, { agencyId: agency.id, amountIdr: 1000 })
+      .expect(200)
+    expect(await client.waitForPayload('records:changed')).toEqual({ resource: 'wallet' })
   })
 
   it('is refused when it is repeated with another amount', async () => {

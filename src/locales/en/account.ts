@@ -48,7 +48,7 @@ export const accountTexts = {
       topup_started: 'Top-up started',
       violation_added: 'Violation added',
       bonus_cut: 'Bonus cut',
-      bonus_restored: 'Bonus cut reversed',
+      bonus_restored: 'Bonus restored',
       campaign_published: 'Campaign published',
       campaign_closed: 'Campaign closed',
       submissions_approved: 'Submissions approved',

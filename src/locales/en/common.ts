@@ -69,6 +69,7 @@ export const commonTexts = {
     not_found: 'This no longer exists, or belongs to another agency.',
     invalid_request: "Some of this wasn't accepted. Check what you entered.",
     rate_limited: 'Too many tries. Try again in {{retryAfterMinutes}} min.',
+    body_too_large: 'This is too much to send at once. Shorten it and try again.',
     file_too_large: 'The file is larger than {{maxMegabytes}} MB.',
     insufficient_balance: 'Your balance is {{shortfallIdr, rupiah}} short.',
     amount_too_large: 'That amount is above the limit.',

@@ -23,7 +23,7 @@ export const creatorsTexts = {
       'Overpaid by {{amountIdr, rupiah}}. Withdrawals are blocked until later months make it up.',
     aliases: 'Also reported as {{handles}}',
     manage: 'Manage',
-    addViolation: 'Add a violation',
+    addViolation: 'Add violation',
     addViolationDescription: 'With or without a bonus cut',
   },
   history: {

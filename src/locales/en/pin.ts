@@ -33,6 +33,7 @@ export const pinTexts = {
     wrong_pin_other: 'Wrong PIN. {{attemptsLeft}} tries left.',
     pin_locked: 'PIN entry is locked for now.',
     pin_required: 'Nothing was changed. Enter your PIN again.',
+    idempotency_key_reused: 'Nothing was changed. Start this again.',
     pin_not_set: 'Set a PIN first.',
     pin_already_set: 'This account already has a PIN.',
   },

@@ -51,7 +51,6 @@ export const recapsTexts = {
     minutes: '{{minutes}} min',
     topLevel: 'Top level reached.',
     noLevels: 'This month was calculated without bonus levels.',
-    setUpLevels: 'Set up',
   },
   errors: {},
 }

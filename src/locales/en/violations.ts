@@ -1,5 +1,5 @@
 export const violationsTexts = {
-  monthTitle: 'Violations this month',
+  monthTitle: 'Violations in {{month, month}}',
   attach: 'Add a cut',
   categories: { content: 'Content', schedule: 'Schedule', conduct: 'Conduct', other: 'Other' },
   board: {

@@ -99,14 +99,14 @@ export const withdrawalsTexts = {
     pay: 'Pay {{totalIdr, rupiah}}',
     done_one: 'Sending {{totalIdr, rupiah}} to 1 creator.',
     done_other: 'Sending {{totalIdr, rupiah}} to {{count, integer}} creators.',
-    openRecap: 'Open the recap',
+    openRecap: 'Open recap',
     unpayable: {
       provisional: {
         title: 'This month is provisional',
         description: 'Import the full report for {{month, month}} to pay its bonuses.',
       },
       paid_externally: {
-        title: 'Already paid outside the app',
+        title: 'Already paid outside Sanggar',
         description: '{{month, month}} is marked as paid, so nothing is sent from your balance.',
       },
       no_bonus: {
@@ -119,7 +119,7 @@ export const withdrawalsTexts = {
     exceeds_available_net: 'More than the {{availableNetIdr, rupiah}} available.',
     withdrawal_rejected: 'This withdrawal was already rejected.',
     withdrawal_approved: 'This withdrawal was already approved.',
-    month_not_withdrawable: '{{month, month}} is provisional or was paid outside the app.',
+    month_not_withdrawable: '{{month, month}} is provisional or was paid outside Sanggar.',
     no_bonus_to_pay: 'Nothing is left to pay for {{month, month}}.',
     bonus_total_changed:
       'The total is now {{totalIdr, rupiah}}, so nothing was paid. Check it and try again.',

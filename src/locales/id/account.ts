@@ -50,7 +50,7 @@ export const accountTexts: typeof english = {
       topup_started: 'Isi saldo dimulai',
       violation_added: 'Pelanggaran dicatat',
       bonus_cut: 'Bonus dipotong',
-      bonus_restored: 'Potongan bonus dibatalkan',
+      bonus_restored: 'Bonus dikembalikan',
       campaign_published: 'Kampanye diterbitkan',
       campaign_closed: 'Kampanye ditutup',
       submissions_approved: 'Kiriman disetujui',

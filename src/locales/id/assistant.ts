@@ -45,7 +45,7 @@ export const assistantTexts: typeof english = {
   },
   errors: {
     reply_in_progress: 'Tunggu jawaban saat ini selesai, atau hentikan dulu.',
-    assistant_busy: 'Asisten sedang menjawab obrolan Anda yang lain. Coba lagi sebentar.',
+    assistant_busy: 'Asisten sedang menjawab obrolan Anda yang lain. Coba sebentar lagi.',
     thread_full: 'Obrolan ini sudah penuh. Mulai obrolan baru untuk melanjutkan.',
   },
 }

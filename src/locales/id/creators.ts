@@ -23,7 +23,7 @@ export const creatorsTexts: typeof english = {
     availableNet: 'Dapat ditarik',
     payoutAccount: 'Rekening {{bankLabel}}',
     overpaid:
-      'Kelebihan bayar {{amountIdr, rupiah}}. Penarikan ditahan sampai tertutup oleh bulan berikutnya.',
+      'Lebih bayar {{amountIdr, rupiah}}. Penarikan ditahan sampai tertutup oleh bulan berikutnya.',
     aliases: 'Juga tercatat sebagai {{handles}}',
     manage: 'Kelola',
     addViolation: 'Catat pelanggaran',

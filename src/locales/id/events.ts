@@ -54,7 +54,7 @@ export const eventsTexts: typeof english = {
     startHint:
       'Event bisa diubah atau dibatalkan sebelum mulai. Waktu yang sudah lewat berarti mulai sekarang.',
     endAt: 'Berakhir',
-    rank: 'Juara',
+    rank: 'Peringkat',
     rankTaken: 'Sudah dipakai.',
     prize: 'Hadiah',
     prizePlaceholder: 'Uang atau barang',

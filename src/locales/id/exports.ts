@@ -12,6 +12,6 @@ export const exportsTexts: typeof english = {
   errors: {
     export_too_large:
       'Satu ekspor memuat paling banyak {{maxRowCount, integer}} baris. Pilih satu bulan, lalu coba lagi.',
-    export_unavailable: 'File belum bisa dibuat. Coba lagi semenit lagi.',
+    export_unavailable: 'File belum bisa dibuat. Coba semenit lagi.',
   },
 }

@@ -21,6 +21,9 @@ export const levelsTexts: typeof english = {
   full: 'Satu tabel memuat paling banyak {{maxCount}} level.',
   save: 'Simpan level',
   saved: 'Level disimpan. Berlaku mulai rekap berikutnya.',
+  missing: 'Belum ada level bonus, jadi bulan ini akan dihitung tanpa bonus.',
+  setUp: 'Atur',
+  apply: 'Terapkan',
   emptyTitle: 'Belum ada level bonus',
   emptyDescription:
     'Beri kreator target: misalnya Rp 200.000 untuk 10.000 berlian dan 20 jam live dalam sebulan.',

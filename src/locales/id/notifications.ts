@@ -4,7 +4,7 @@ export const notificationsTexts: typeof english = {
   detailTitle: 'Notifikasi',
   filter: 'Tampilkan',
   unread: 'Belum dibaca',
-  markAllRead: 'Baca semua',
+  markAllRead: 'Tandai dibaca',
   kinds: {
     withdrawal: 'Penarikan',
     report: 'Laporan',
@@ -18,7 +18,7 @@ export const notificationsTexts: typeof english = {
       'Permintaan penarikan, pengingat laporan, keputusan promosi, dan kabar masuk ke sini.',
   },
   push: {
-    invitationTitle: 'Tahu saat kreator menunggu',
+    invitationTitle: 'Jangan biarkan kreator menunggu',
     invitationDescription:
       'Dapatkan pemberitahuan penarikan dan laporan, juga saat Sanggar ditutup.',
     notNow: 'Nanti saja',

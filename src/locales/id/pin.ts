@@ -35,6 +35,7 @@ export const pinTexts: typeof english = {
     wrong_pin_other: 'PIN salah. Sisa {{attemptsLeft}} percobaan.',
     pin_locked: 'PIN sedang terkunci.',
     pin_required: 'Tidak ada yang berubah. Masukkan PIN lagi.',
+    idempotency_key_reused: 'Tidak ada yang berubah. Ulangi dari awal.',
     pin_not_set: 'Buat PIN terlebih dahulu.',
     pin_already_set: 'Akun ini sudah memiliki PIN.',
   },

@@ -8,7 +8,7 @@ export const promotionsTexts: typeof english = {
   daysLeft_other: 'Sisa {{remainingDays}} dari {{count}} hari',
   refunded: '{{costIdr, rupiah}} dikembalikan',
   statuses: {
-    pending_review: 'Ditinjau',
+    pending_review: 'Sedang ditinjau',
     approved: 'Disetujui',
     live: 'Tayang',
     rejected: 'Ditolak',

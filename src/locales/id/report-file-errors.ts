@@ -26,5 +26,5 @@ export const reportFileErrors: typeof english = {
     'Membaca file ini butuh lebih dari {{maxSeconds}} detik. Hapus sheet lain, atau simpan laporan sebagai CSV.',
   report_out_of_memory:
     'Membaca file ini butuh memori lebih dari {{maxMegabytes}} MB. Hapus sheet lain, atau simpan laporan sebagai CSV.',
-  report_parser_busy: 'Server sedang sibuk membaca laporan lain. Coba lagi semenit lagi.',
+  report_parser_busy: 'Server sedang sibuk membaca laporan lain. Coba semenit lagi.',
 }

@@ -1,7 +1,7 @@
 import type { violationsTexts as english } from '@/locales/en/violations'
 
 export const violationsTexts: typeof english = {
-  monthTitle: 'Pelanggaran bulan ini',
+  monthTitle: 'Pelanggaran {{month, month}}',
   attach: 'Tambah potongan',
   categories: { content: 'Konten', schedule: 'Jadwal', conduct: 'Perilaku', other: 'Lainnya' },
   board: {
@@ -19,7 +19,7 @@ export const violationsTexts: typeof english = {
     },
   },
   form: {
-    title: 'Tambah pelanggaran',
+    title: 'Catat pelanggaran',
     creator: 'Kreator',
     chooseCreator: 'Pilih kreator',
     creatorRequired: 'Pilih kreator yang melanggar.',
@@ -36,7 +36,7 @@ export const violationsTexts: typeof english = {
   },
   cut: {
     title: 'Potong bonus',
-    amount: 'Jumlah',
+    amount: 'Nominal',
     reason: 'Alasan',
     limit: 'Maksimal {{remainingBonusIdr, rupiah}}, sisa bonusnya.',
     overpayment: 'Sebagian sudah dibayarkan ke kreator. Selisihnya dipotong dari bulan berikutnya.',

@@ -64,7 +64,7 @@ export const withdrawalsTexts: typeof english = {
   },
   detail: {
     title: 'Penarikan',
-    amount: 'Jumlah',
+    amount: 'Nominal',
     destination: 'Ke {{bankLabel}}',
     availableNet: 'Tersedia saat ini',
     thisRequest: 'Permintaan ini',
@@ -97,7 +97,7 @@ export const withdrawalsTexts: typeof english = {
     creators: 'Kreator penerima bonus',
     level: 'Level {{level}}',
     partOf: 'dari {{bonusIdr, rupiah}}',
-    balanceAfter: 'Sisa saldo',
+    balanceAfter: 'Saldo setelahnya',
     pay: 'Bayar {{totalIdr, rupiah}}',
     done_one: '{{totalIdr, rupiah}} dikirim ke 1 kreator.',
     done_other: '{{totalIdr, rupiah}} dikirim ke {{count, integer}} kreator.',
@@ -108,7 +108,7 @@ export const withdrawalsTexts: typeof english = {
         description: 'Impor laporan lengkap {{month, month}} untuk membayar bonusnya.',
       },
       paid_externally: {
-        title: 'Sudah dibayar di luar aplikasi',
+        title: 'Sudah dibayar di luar Sanggar',
         description: '{{month, month}} ditandai sudah dibayar, jadi saldo Anda tidak dipakai.',
       },
       no_bonus: {
@@ -121,7 +121,7 @@ export const withdrawalsTexts: typeof english = {
     exceeds_available_net: 'Melebihi {{availableNetIdr, rupiah}} yang tersedia.',
     withdrawal_rejected: 'Penarikan ini sudah ditolak.',
     withdrawal_approved: 'Penarikan ini sudah disetujui.',
-    month_not_withdrawable: '{{month, month}} masih sementara atau sudah dibayar di luar aplikasi.',
+    month_not_withdrawable: '{{month, month}} masih sementara atau sudah dibayar di luar Sanggar.',
     no_bonus_to_pay: 'Tidak ada lagi yang perlu dibayar untuk {{month, month}}.',
     bonus_total_changed:
       'Totalnya kini {{totalIdr, rupiah}}, jadi belum ada yang dibayar. Periksa lalu coba lagi.',

@@ -1,3 +1,4 @@
+import type { EventStatus } from '@/api/events'
 import { EditEventScreen } from '@/components/screens/events/EditEventScreen'
 import { EventDetailScreen } from '@/components/screens/events/EventDetailScreen'
 import { EventRankingScreen } from '@/components/screens/events/EventRankingScreen'
@@ -8,7 +9,7 @@ import { NotificationDetailScreen } from '@/components/screens/notifications/Not
 import type { RouteDefinition } from '@/navigation/types'
 
 export type EventsParams = {
-  Events: undefined
+  Events: { status?: EventStatus } | undefined
   NewEvent: undefined
   EventDetail: { id: string }
   EditEvent: { id: string }

@@ -1,3 +1,4 @@
+import type { WithdrawalTab } from '@/api/withdrawals'
 import { AddViolationScreen } from '@/components/screens/violations/AddViolationScreen'
 import { ViolationsScreen } from '@/components/screens/violations/ViolationsScreen'
 import { PayBonusesScreen } from '@/components/screens/withdrawals/PayBonusesScreen'
@@ -7,7 +8,7 @@ import { WithdrawalsScreen } from '@/components/screens/withdrawals/WithdrawalsS
 import type { RouteDefinition } from '@/navigation/types'
 
 export type WithdrawalsParams = {
-  Withdrawals: undefined
+  Withdrawals: { tab?: WithdrawalTab } | undefined
   WithdrawalDetail: { id: string }
   WithdrawalHistory: { creatorId: string }
   PayBonuses: { month: string }

@@ -4,6 +4,8 @@ import { runInTransaction, type Context } from '../../context.js'
 import { getFirstRow } from '../../db/rows.js'
 import { ApiError, assertFieldsUnchanged } from '../../http/errors.js'
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.js'
+import { emitToAgency } from '../../realtime/event.js'
+import { recordsChangedEvent } from '../../realtime/records-event.js'
 import { getCreatorOfAnyAgency } from '../creators/lookup.js'
 import { creators, type Creator } from '../creators/tables.js'
 import { lockWallet } from '../wallet/ledger.js'
@@ -42,6 +44,7 @@ export function receiveSubmission(
         .values({ ...fields, id, agencyId, submittedAt })
         .onConflictDoNothing()
       await notifyOfSubmission(context, campaign)
+      emitToAgency(context, agencyId, recordsChangedEvent, { resource: 'submissions' })
     }
     const submission = getFirstRow(await selectStored())
     assertFieldsUnchanged(submission, fields)

@@ -131,12 +131,12 @@ const indonesian: ExportTexts = {
     settlement: 'Setoran platform',
     owner_payout: 'Pencairan pemilik',
     withdrawal: 'Penarikan',
-    withdrawal_reversal: 'Penarikan kembali',
+    withdrawal_reversal: 'Pengembalian penarikan',
     bonus_payout: 'Bonus kreator',
     campaign_hold: 'Kampanye',
-    campaign_refund: 'Refund kampanye',
+    campaign_refund: 'Pengembalian kampanye',
     promotion: 'Promosi',
-    promotion_refund: 'Refund promosi',
+    promotion_refund: 'Pengembalian promosi',
   },
 }
 

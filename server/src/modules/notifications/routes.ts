@@ -2,6 +2,7 @@ import { defineOwnerRoute, definePlatformRoute } from '../../http/define-route.j
 import { getRequestLanguage } from '../../http/language.js'
 import { createPageSchema } from '../../http/pagination.js'
 import { emptySchema, idParams } from '../../http/schemas.js'
+import { recordsChangedEvent } from '../../realtime/records-event.js'
 import { syncRequiredEvent } from '../../realtime/sync-event.js'
 import type { ServerModule } from '../module.js'
 import { notificationCreatedEvent } from './create.js'
@@ -82,5 +83,5 @@ export const notificationsModule: ServerModule = {
   name: 'notifications',
   routes: [getNotifications, getNotificationById, postRead, postReadAll, putPushDevice, putNews],
   webhooks: [pushMessageWebhook],
-  socketEvents: [notificationCreatedEvent, syncRequiredEvent],
+  socketEvents: [notificationCreatedEvent, recordsChangedEvent, syncRequiredEvent],
 }

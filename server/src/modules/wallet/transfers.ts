@@ -2,6 +2,8 @@ import { and, eq } from 'drizzle-orm'
 import { runInTransaction, type Context } from '../../context.js'
 import { isUniqueViolation } from '../../db/errors.js'
 import { ApiError, assertFieldsUnchanged } from '../../http/errors.js'
+import { emitToAgency } from '../../realtime/event.js'
+import { recordsChangedEvent } from '../../realtime/records-event.js'
 import { lockWallet, postTransactions, type Posting } from './ledger.js'
 import { transactions } from './tables.js'
 
@@ -20,8 +22,9 @@ export async function recordTransfer(
         .select()
         .from(transactions)
         .where(and(eq(transactions.type, posting.type), eq(transactions.refId, posting.refId)))
-      if (stored) assertFieldsUnchanged(stored, { agencyId, amountIdr: posting.amountIdr })
-      else await postTransactions(context, agencyId, [posting])
+      if (stored) return assertFieldsUnchanged(stored, { agencyId, amountIdr: posting.amountIdr })
+      await postTransactions(context, agencyId, [posting])
+      emitToAgency(context, agencyId, recordsChangedEvent, { resource: 'wallet' })
     })
   } catch (error) {
     // The wallet lock does not serialise requests that send one id for two agencies.

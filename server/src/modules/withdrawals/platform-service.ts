@@ -3,6 +3,7 @@ import type { z } from 'zod'
 import { runInTransaction, type Context } from '../../context.js'
 import { ApiError, assertFieldsUnchanged } from '../../http/errors.js'
 import { emitToAgency } from '../../realtime/event.js'
+import { recordsChangedEvent } from '../../realtime/records-event.js'
 import { getCreatorOfAnyAgency } from '../creators/lookup.js'
 import { lockWallet, postTransactions } from '../wallet/ledger.js'
 import { newWithdrawalEvent } from './messages.js'
@@ -61,6 +62,7 @@ export function saveTransferResult(
       ])
       await notifyOfFailure(context, withdrawal)
     }
+    emitToAgency(context, agencyId, recordsChangedEvent, { resource: 'withdrawals' })
     return { ...withdrawal, ...result }
   })
 }

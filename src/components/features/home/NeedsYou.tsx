@@ -26,7 +26,7 @@ export function NeedsYou({ hasBonusLevels }: Props) {
         description={t('home.needsYou.oldest', {
           time: formatRelativeTime(oldestPendingWithdrawalAt),
         })}
-        onPress={() => navigateTo('Withdrawals')}
+        onPress={() => navigateTo('Withdrawals', { tab: 'pending' })}
       />
     ),
     pendingSubmissionCount > 0 && (
@@ -35,7 +35,7 @@ export function NeedsYou({ hasBonusLevels }: Props) {
         leading={<Avatar icon="film" tone="warning" />}
         title={t('home.needsYou.submissions', { count: pendingSubmissionCount })}
         description={t('home.needsYou.submissionsDescription')}
-        onPress={() => navigateTo('Campaigns')}
+        onPress={() => navigateTo('Campaigns', { status: 'published' })}
       />
     ),
     !hasBonusLevels && (

@@ -8,7 +8,7 @@ import { ProgressBar } from '@/components/primitives/ProgressBar'
 import { Text } from '@/components/primitives/Text'
 import { ValueRow } from '@/components/primitives/ValueRow'
 import { formatInteger } from '@/lib/format'
-import { navigateTo } from '@/navigation/navigate'
+import { UnappliedLevelsNotice } from './UnappliedLevelsNotice'
 
 type Metric = 'diamonds' | 'liveMinutes' | 'validDays'
 
@@ -49,13 +49,7 @@ type Props = { detail: BonusDetail }
 export function LevelProgressCard({ detail }: Props) {
   const { t } = useTranslation()
   const { nextLevel } = detail
-  if (detail.terms.levels.length === 0) {
-    const action = {
-      label: t('recaps.progress.setUpLevels'),
-      onPress: () => navigateTo('BonusLevels'),
-    }
-    return <Notice message={t('recaps.progress.noLevels')} action={action} />
-  }
+  if (detail.terms.levels.length === 0) return <UnappliedLevelsNotice month={detail.month} />
   if (!nextLevel)
     return <Notice tone="success" icon="award" message={t('recaps.progress.topLevel')} />
 

@@ -7,6 +7,7 @@ import { SectionLabel } from '@/components/primitives/SectionLabel'
 import { navigateTo } from '@/navigation/navigate'
 import { RecapStateNotice } from './RecapStateNotice'
 import { RecapTotalsCard } from './RecapTotalsCard'
+import { UnappliedLevelsNotice } from './UnappliedLevelsNotice'
 
 type Props = { recap: Recap }
 
@@ -19,6 +20,9 @@ export function RecapSummary({ recap }: Props) {
     <>
       <RecapStateNotice recap={recap} />
       <RecapTotalsCard recap={recap} />
+      {recap.terms.levels.length === 0 && !recap.isPaidExternally && (
+        <UnappliedLevelsNotice month={month} />
+      )}
       <CashFlowSummary month={month} />
       <MonthActions
         month={month}

@@ -49,7 +49,7 @@ export function BonusDeductions({ creatorId, displayName, month }: Props) {
       {(data) =>
         data.violations.length > 0 && (
           <>
-            <SectionLabel label={t('violations.monthTitle')} />
+            <SectionLabel label={t('violations.monthTitle', { month })} />
             <RowGroup>
               {data.violations.map((violation) => (
                 <ViolationRow

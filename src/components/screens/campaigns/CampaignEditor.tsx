@@ -9,7 +9,7 @@ import { DiscardGuard } from '@/components/features/common/DiscardGuard'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useDraftWrites } from '@/hooks/campaigns'
 import { showToast } from '@/lib/toast'
-import { replaceWith } from '@/navigation/navigate'
+import { navigateTo, replaceWith } from '@/navigation/navigate'
 
 type Props = { draft?: Campaign }
 
@@ -24,7 +24,11 @@ export function CampaignEditor({ draft }: Props) {
       showToast({ tone: 'success', message: t('campaigns.form.draftSaved') })
       replaceWith('Campaigns', { status: 'draft' })
     },
-    onPublished: ({ id }) => replaceWith('CampaignDetail', { id }),
+    onPublished({ id, status }) {
+      // Going back from the campaign then shows the tab that lists it.
+      replaceWith('Campaigns', { status })
+      navigateTo('CampaignDetail', { id })
+    },
   })
 
   return (

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { EventStatus } from '@/api/events'
 import { WriteButton } from '@/components/features/common/WriteButton'
@@ -10,12 +9,13 @@ import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useEvents } from '@/hooks/events'
 import { navigateTo } from '@/navigation/navigate'
+import type { ScreenProps } from '@/navigation/types'
 
 const STATUSES: EventStatus[] = ['running', 'scheduled', 'finished']
 
-export function EventsScreen() {
+export function EventsScreen({ route, navigation }: ScreenProps<'Events'>) {
   const { t } = useTranslation()
-  const [status, setStatus] = useState<EventStatus>('running')
+  const status = STATUSES.find((status) => status === route.params?.status) ?? 'running'
   const events = useEvents(status)
   return (
     <ScreenFrame
@@ -40,7 +40,7 @@ export function EventsScreen() {
           <Tabs
             options={STATUSES.map((value) => ({ value, label: t(`events.statuses.${value}`) }))}
             value={status}
-            onChange={setStatus}
+            onChange={(status) => navigation.setParams({ status })}
           />
         }
         skeleton={[0, 1, 2].map((index) => (

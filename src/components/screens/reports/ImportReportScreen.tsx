@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { reportsApi } from '@/api/reports'
 import { WriteButton } from '@/components/features/common/WriteButton'
+import { MissingLevelsNotice } from '@/components/features/levels/MissingLevelsNotice'
 import { ReportMonthRow } from '@/components/features/reports/ReportMonthRow'
 import { UploadCard } from '@/components/features/reports/UploadCard'
 import { Avatar } from '@/components/primitives/Avatar'
@@ -43,6 +44,7 @@ export function ImportReportScreen({ route, navigation }: ScreenProps<'ImportRep
       <UploadCard upload={upload} onMonthChange={setMonth} />
       {!upload.isPending && (
         <>
+          <MissingLevelsNotice />
           <RowGroup>
             <ReportMonthRow
               month={month}

@@ -1,4 +1,3 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { WithdrawalTab } from '@/api/withdrawals'
@@ -14,13 +13,14 @@ import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useApproveWithdrawals, usePendingSummary, useWithdrawals } from '@/hooks/withdrawals'
 import { formatDayLabel } from '@/lib/dates'
 import { formatInteger } from '@/lib/format'
+import type { ScreenProps } from '@/navigation/types'
 import { PendingWithdrawalList } from './PendingWithdrawalList'
 
 const TABS: WithdrawalTab[] = ['pending', 'approved', 'rejected']
 
-export function WithdrawalsScreen() {
+export function WithdrawalsScreen({ route, navigation }: ScreenProps<'Withdrawals'>) {
   const { t } = useTranslation()
-  const [tab, setTab] = useState<WithdrawalTab>('pending')
+  const tab = TABS.find((tab) => tab === route.params?.tab) ?? 'pending'
   const withdrawals = useWithdrawals(tab)
   const { data: summary } = usePendingSummary()
   const pending = tab === 'pending' ? (withdrawals.data ?? []) : []
@@ -62,7 +62,7 @@ export function WithdrawalsScreen() {
         <Tabs
           options={TABS.map((value) => ({ value, label: getTabLabel(value) }))}
           value={tab}
-          onChange={setTab}
+          onChange={(tab) => navigation.setParams({ tab })}
         />
       </View>
       {tab === 'pending' ? (

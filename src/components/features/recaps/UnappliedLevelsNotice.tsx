@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next'
+import { Notice } from '@/components/primitives/Notice'
+import { useBonusLevels } from '@/hooks/bonus-levels'
+import { usePreviewRecalculation } from '@/hooks/reports'
+import { navigateTo } from '@/navigation/navigate'
+
+type Props = { month: string }
+
+/** For a month that was calculated without levels: offers to create them, then to apply them. */
+export function UnappliedLevelsNotice({ month }: Props) {
+  const { t } = useTranslation()
+  const recalculation = usePreviewRecalculation()
+  const action = useBonusLevels().data?.levels.length
+    ? { label: t('levels.apply'), onPress: () => recalculation.submit(month) }
+    : { label: t('levels.setUp'), onPress: () => navigateTo('BonusLevels') }
+  return <Notice icon="award" message={t('recaps.progress.noLevels')} action={action} />
+}
