@@ -54,7 +54,7 @@ test("the owner's introduction appears on the website", async ({ app, backend, p
   await app.getButton(/^Website settings/).click()
   await app.getField('Introduction').fill('We coach singers.')
   await app.getButton('Save').click()
-  await expect(app.getText('Website updated')).toBeVisible()
+  await expect(app.getText('Website updated.')).toBeVisible()
   const popup = page.waitForEvent('popup')
   await app.getButton('Open the website').click()
   await expect((await popup).getByText('We coach singers.')).toBeVisible()

@@ -150,3 +150,20 @@ test("a cancelled upload opens no preview, and another month's file offers its m
   await app.getButton('Import as March 2025').click()
   await expect(app.getText('Rp 75 per diamond')).toBeVisible()
 })
+
+test('a month that was imported without levels takes them from its notice', async ({
+  app,
+  backend,
+}) => {
+  const owner = await backend.createAgency()
+  await backend.importReport(owner, getLastMonth(owner), createCsv('dinda,12000,25,12'))
+  await app.openAs(owner, '/recap')
+  await app.getButton('Set up').click()
+  await app.getButton('Add the first level').click()
+  for (const [name, value] of Object.entries({ Diamonds: '10000', Hours: '20', Bonus: '200000' }))
+    await app.getField(`${name}, level 1`).fill(value)
+  await app.confirmWithPin('Save levels')
+  await app.getButton('Apply yours').click()
+  await confirmReplacement(app, 'Recalculate month')
+  await expect(app.getField('Bonuses, Rp 200.000')).toBeVisible()
+})

@@ -101,6 +101,7 @@ test('bonuses are paid once, and only for the total that the owner saw', async (
 
   await app.getButton('Pay Rp 350.000').click()
   await app.enterPin()
+  await app.getButton('Pay bonuses').click()
   await expect(app.getText(/^Nothing is left to pay/)).toBeVisible()
   expect(await agency.getBalance()).toBe(BALANCE_IDR - 350_000)
 })

@@ -91,7 +91,7 @@ export function useCreatorPayouts(month: string): ListQuery<CreatorPayout> {
   return useApiList(withdrawalsApi.listCreatorPayouts(month))
 }
 
-export function usePayBonuses(month: string): Write<BonusPreview> {
+export function usePayBonuses(month: string, onSuccess: () => void): Write<BonusPreview> {
   const { t } = useTranslation()
   return useWrite({
     request: ({ totalIdr }: BonusPreview) => withdrawalsApi.payBonuses(month, totalIdr),
@@ -102,5 +102,6 @@ export function usePayBonuses(month: string): Write<BonusPreview> {
     }),
     successMessage: ({ totalIdr, creatorCount }) =>
       t('withdrawals.bonuses.done', { totalIdr, count: creatorCount }),
+    onSuccess,
   })
 }

@@ -68,7 +68,7 @@ test('a selection over the quota cannot be approved, and a smaller one takes one
   fireEvent.press(screen.getByRole('checkbox', { name: 'Raka' }))
   await pressButton('Approve 2')
   await enterPin()
-  await screen.findByText('2 submissions approved')
+  await screen.findByText('2 submissions approved.')
   expect(api.listRequests('post', '/submissions/approve')).toMatchObject([
     { body: { submissionIds: ['Dinda', 'Melati'] } },
   ])
@@ -121,7 +121,7 @@ test('the links are copied and shared', async () => {
   })
   const { share } = await renderApp({ api, path: '/share' })
   await pressButton('Copy: Agency website')
-  await screen.findByText('Link copied')
+  await screen.findByText('Link copied.')
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith('https://sanggar.test/a/bintang')
   await pressButton('Share referral link')
   expect(share.shareText).toHaveBeenCalledWith(

@@ -130,13 +130,15 @@ export const reportsTexts = {
       '{{count, integer}} row with {{skippedDiamonds, integer}} diamonds will be skipped.',
     skipped_other:
       '{{count, integer}} rows with {{skippedDiamonds, integer}} diamonds will be skipped.',
+    skippedWithoutDiamonds_one: '{{count, integer}} row will be skipped.',
+    skippedWithoutDiamonds_other: '{{count, integer}} rows will be skipped.',
     paidQuestion: 'Was {{month, month}} already paid outside Sanggar?',
     notPaid: 'Not paid yet',
     paid: 'Already paid',
     notPaidHint: 'Creators can ask to withdraw this month.',
     paidHint: "The month counts in your charts, but creators can't withdraw it again.",
     submit: 'Import and calculate',
-    done: '{{month, month}} is calculated',
+    done: '{{month, month}} is calculated.',
   },
   replace: {
     title: 'Review changes',
@@ -200,12 +202,12 @@ export const reportsTexts = {
       title: 'Mark as already paid',
       description:
         "Creators can't withdraw {{month, month}} any more. What they already withdrew from it counts against other months.",
-      done: '{{month, month}} is marked as paid',
+      done: '{{month, month}} is marked as paid.',
     },
     clear: {
       title: 'Mark as not paid',
       description: 'Creators can withdraw the full report of {{month, month}}.',
-      done: '{{month, month}} is marked as not paid',
+      done: '{{month, month}} is marked as not paid.',
     },
   },
   errors: {

@@ -3,7 +3,7 @@ import type { homeTexts as english } from '@/locales/en/home'
 export const homeTexts: typeof english = {
   notifications: 'Notifikasi',
   unreadNotifications: 'Notifikasi, {{count}} belum dibaca',
-  income: 'Pendapatan',
+  income: 'Komisi',
   diamonds: 'Berlian',
   liveHours: 'Jam live',
   creators: 'Kreator',

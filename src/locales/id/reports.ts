@@ -132,13 +132,15 @@ export const reportsTexts: typeof english = {
       '{{count, integer}} baris dengan {{skippedDiamonds, integer}} berlian akan dilewati.',
     skipped_other:
       '{{count, integer}} baris dengan {{skippedDiamonds, integer}} berlian akan dilewati.',
+    skippedWithoutDiamonds_one: '{{count, integer}} baris akan dilewati.',
+    skippedWithoutDiamonds_other: '{{count, integer}} baris akan dilewati.',
     paidQuestion: 'Apakah {{month, month}} sudah dibayar di luar Sanggar?',
     notPaid: 'Belum dibayar',
     paid: 'Sudah dibayar',
     notPaidHint: 'Kreator bisa mengajukan penarikan untuk bulan ini.',
     paidHint: 'Bulan ini masuk grafik, tetapi tidak bisa ditarik lagi oleh kreator.',
     submit: 'Impor dan hitung',
-    done: '{{month, month}} sudah dihitung',
+    done: '{{month, month}} sudah dihitung.',
   },
   replace: {
     title: 'Tinjau perubahan',
@@ -203,12 +205,12 @@ export const reportsTexts: typeof english = {
       title: 'Tandai sudah dibayar',
       description:
         'Kreator tidak bisa lagi menarik {{month, month}}. Yang sudah ditarik akan dibebankan ke bulan lain.',
-      done: '{{month, month}} ditandai sudah dibayar',
+      done: '{{month, month}} ditandai sudah dibayar.',
     },
     clear: {
       title: 'Tandai belum dibayar',
       description: 'Kreator bisa menarik laporan lengkap {{month, month}}.',
-      done: '{{month, month}} ditandai belum dibayar',
+      done: '{{month, month}} ditandai belum dibayar.',
     },
   },
   errors: {

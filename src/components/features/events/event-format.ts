@@ -1,27 +1,26 @@
 import i18next from 'i18next'
 import type { EventDetail, EventMetric, EventSummary } from '@/api/events'
 import { formatDate, formatDateTime } from '@/lib/dates'
-import { formatCountdown, formatInteger } from '@/lib/format'
+import { formatHours, formatInteger } from '@/lib/format'
 
 const SHARED_ENTRY_COUNT = 10
 
 const padNumber = (value: number): string => String(value).padStart(2, '0')
 
-/** `128.950` for diamonds, `19,98 h` for hours. */
+/** `128.950` for diamonds, `19,9 h` for hours. */
 export function formatScore(value: number, metric: EventMetric): string {
   if (metric === 'diamonds') return formatInteger(value)
-  const hundredths = padNumber(Math.round(value * 100) % 100)
-  return i18next.t('events.hoursValue', { value: `${formatInteger(value)},${hundredths}` })
+  return i18next.t('events.hoursValue', { value: formatHours(Math.round(value * 60)) })
 }
 
-/** `4d 06h`, `6h 05m`, and `14:59` in the last hour. */
+/** `4d 06h`, `6h 05m`, and `14m 59s` in the last hour. */
 export function formatRemainingTime(seconds: number): string {
   const days = Math.floor(seconds / 86_400)
   const hours = Math.floor(seconds / 3600) % 24
   const minutes = Math.floor(seconds / 60) % 60
   if (days > 0) return i18next.t('events.countdown.days', { days, hours: padNumber(hours) })
   if (hours > 0) return i18next.t('events.countdown.hours', { hours, minutes: padNumber(minutes) })
-  return formatCountdown(seconds)
+  return i18next.t('events.countdown.minutes', { minutes, seconds: padNumber(seconds % 60) })
 }
 
 export function formatPeriod({ startAt, endAt }: Pick<EventSummary, 'startAt' | 'endAt'>): string {

@@ -7,7 +7,6 @@ type Props = { report: Report }
 export function SkippedRowsNotice({ report: { skippedRowCount: count, skippedDiamonds } }: Props) {
   const { t } = useTranslation()
   if (count === 0) return null
-  return (
-    <Notice tone="warning" message={t('reports.confirm.skipped', { count, skippedDiamonds })} />
-  )
+  const key = skippedDiamonds > 0 ? 'skipped' : 'skippedWithoutDiamonds'
+  return <Notice tone="warning" message={t(`reports.confirm.${key}`, { count, skippedDiamonds })} />
 }

@@ -4,6 +4,7 @@ import { Card } from '@/components/primitives/Card'
 import { Figure } from '@/components/primitives/Figure'
 import { Text } from '@/components/primitives/Text'
 import { ValueRow } from '@/components/primitives/ValueRow'
+import { formatMonth } from '@/lib/dates'
 import { formatRupiah } from '@/lib/format'
 
 type Props = { month: string; preview: BonusPreview }
@@ -11,15 +12,18 @@ type Props = { month: string; preview: BonusPreview }
 export function BonusPreviewCard({ month, preview }: Props) {
   const { t } = useTranslation()
   const { totalIdr, bonusIdr, deductionIdr, settledIdr, creatorCount } = preview
+  const isSettled = totalIdr === 0
   return (
     <>
       <Card variant="inverse">
         <Text variant="overline" color="inverseTextSecondary" className="mb-1">
-          {t('withdrawals.bonuses.toPay')}
+          {t(`withdrawals.bonuses.${isSettled ? 'settled' : 'toPay'}`)}
         </Text>
-        <Figure value={formatRupiah(totalIdr)} color="inverseText" />
+        <Figure value={formatRupiah(isSettled ? settledIdr : totalIdr)} color="inverseText" />
         <Text color="inverseTextSecondary">
-          {t('withdrawals.bonuses.recipients', { month, count: creatorCount })}
+          {isSettled
+            ? formatMonth(month)
+            : t('withdrawals.bonuses.recipients', { month, count: creatorCount })}
         </Text>
       </Card>
       <Card className="py-3">

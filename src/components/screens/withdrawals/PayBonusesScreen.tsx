@@ -16,12 +16,12 @@ import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useBonusPreview, useCreatorPayouts, usePayBonuses } from '@/hooks/withdrawals'
 import { formatRupiah } from '@/lib/format'
-import { navigateTo } from '@/navigation/navigate'
+import { closeForm, navigateTo } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 
 function PaymentFooter({ month, preview }: { month: string; preview: BonusPreview }) {
   const { t } = useTranslation()
-  const payment = usePayBonuses(month)
+  const payment = usePayBonuses(month, closeForm)
   const { totalIdr, balanceIdr, shortfallIdr } = preview
   if (totalIdr === 0)
     return <Notice tone="success" message={t('withdrawals.errors.no_bonus_to_pay', { month })} />
