@@ -27,6 +27,10 @@ const SHARED_PATTERNS = [
     regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',
     message: 'Import by subpath; the index bundles everything.',
   },
+  {
+    regex: '^zod($|/(?!v3$))',
+    message: 'Import zod/v3. Metro bundles all of Zod 4 and its locales, over 0.5 MB of bytecode.',
+  },
 ]
 
 function restrictImports(files, higherLayers) {

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications'
 import i18next from 'i18next'
 import { Linking, Platform } from 'react-native'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import type { InboxItem } from '@/api/notifications'
 
 /** `requestable` means that the system's dialog can be shown. `blocked` needs the system settings. */

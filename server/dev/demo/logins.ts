@@ -1,10 +1,3 @@
-import { readFileSync } from 'node:fs'
+import testLogins from '../../../dev/test-logins.json' with { type: 'json' }
 
-type TestLogins = Record<
-  'password' | 'pin' | 'ownerEmail' | 'newOwnerEmail' | 'creatorEmail',
-  string
->
-
-export const TEST_LOGINS: TestLogins = JSON.parse(
-  readFileSync(new URL('../../../dev/test-logins.json', import.meta.url), 'utf8'),
-)
+export const TEST_LOGINS = testLogins

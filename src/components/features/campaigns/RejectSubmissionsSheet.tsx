@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import type { Submission } from '@/api/campaigns'
 import inputLimits from '@/api/input-limits.json'
 import { FormTextField } from '@/components/features/common/FormFields'
 import { WriteSheet } from '@/components/features/common/WriteSheet'
 import { ChipGroup } from '@/components/primitives/ChipGroup'
 import { useRejectSubmissions } from '@/hooks/submissions'
+import { createResolver } from '@/lib/form-resolver'
 import { createTextRule } from '@/lib/validation'
 
 const PRESET_KEYS = ['offBrief', 'brokenLink', 'quotaFull'] as const
@@ -22,7 +22,7 @@ export function RejectSubmissionsSheet({ batch, onClose }: Props) {
   const { t } = useTranslation()
   const reject = useRejectSubmissions(onClose)
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(rejectionSchema),
+    resolver: createResolver(rejectionSchema),
     defaultValues: { reason: '' },
   })
   const presets = PRESET_KEYS.map((key) => t(`campaigns.review.presets.${key}`))

@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { addDays } from 'date-fns/addDays'
 import { endOfDay } from 'date-fns/endOfDay'
 import { startOfMinute } from 'date-fns/startOfMinute'
 import i18next from 'i18next'
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import type { Campaign } from '@/api/campaigns'
 import inputLimits from '@/api/input-limits.json'
 import { useLiveQuote, type LiveQuote } from '@/hooks/campaigns'
+import { createResolver } from '@/lib/form-resolver'
 import { formatRupiah } from '@/lib/format'
 import { createNumberRule, createTextRule } from '@/lib/validation'
 import { CAMPAIGN_TYPES } from './campaign-types'
@@ -23,9 +23,10 @@ const campaignSchema = z.object({
   quota: createNumberRule(limits.quota),
   deadline: z
     .date()
-    .refine((deadline) => deadline.getTime() > Date.now(), {
-      error: () => i18next.t('campaigns.errors.deadline_passed'),
-    })
+    .refine(
+      (deadline) => deadline.getTime() > Date.now(),
+      () => ({ message: i18next.t('campaigns.errors.deadline_passed') }),
+    )
     .transform((deadline) => deadline.toISOString()),
 })
 
@@ -35,7 +36,7 @@ export type CampaignControl = Control<Values, unknown, Terms>
 
 export function useCampaignForm(draft?: Campaign): UseFormReturn<Values, unknown, Terms> {
   return useForm({
-    resolver: zodResolver(campaignSchema),
+    resolver: createResolver(campaignSchema),
     defaultValues: {
       type: draft?.type ?? 'clipper',
       title: draft?.title ?? '',

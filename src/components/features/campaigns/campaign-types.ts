@@ -8,4 +8,4 @@ export const CAMPAIGN_TYPE_ICONS: Record<Campaign['type'], IconName> = {
   endorsement: 'star',
 }
 
-export const CAMPAIGN_TYPES = Object.keys(CAMPAIGN_TYPE_ICONS) as Campaign['type'][]
+export const CAMPAIGN_TYPES = ['clipper', 'comment', 'story', 'endorsement'] as const

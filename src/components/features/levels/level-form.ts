@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useEffect, useRef } from 'react'
 import { useForm, type UseFormReturn } from 'react-hook-form'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import type { BonusLevel } from '@/api/bonus-levels'
 import inputLimits from '@/api/input-limits.json'
+import { createResolver } from '@/lib/form-resolver'
 import { formatRupiah } from '@/lib/format'
 import { createNumberRule } from '@/lib/validation'
 
@@ -30,7 +30,7 @@ export type LevelForm = UseFormReturn<LevelFormValues, unknown, z.output<typeof 
 /** The form follows `savedLevels`, which may come from a stale cache, until the owner edits it. */
 export function useLevelForm(savedLevels: BonusLevel[]): LevelForm {
   const form = useForm({
-    resolver: zodResolver(levelFormSchema),
+    resolver: createResolver(levelFormSchema),
     defaultValues: { levels: savedLevels },
   })
   const { getValues, reset } = form

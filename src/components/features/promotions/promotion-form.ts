@@ -1,5 +1,5 @@
 import i18next from 'i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import inputLimits from '@/api/input-limits.json'
 import { createNumberRule, createTextRule } from '@/lib/validation'
 
@@ -10,9 +10,10 @@ const HTTPS_URL_PATTERN = /^https:\/\/[^\s/?#.]+(\.[^\s/?#.]+)+([/?#]\S*)?$/i
 
 export const promotionFormSchema = z.object({
   title: createTextRule(LIMITS.title),
-  targetUrl: createTextRule(LIMITS.targetUrl).regex(HTTPS_URL_PATTERN, {
-    error: () => i18next.t('promotions.form.httpsRequired'),
-  }),
+  targetUrl: createTextRule(LIMITS.targetUrl).refine(
+    (url) => HTTPS_URL_PATTERN.test(url),
+    () => ({ message: i18next.t('promotions.form.httpsRequired') }),
+  ),
   days: createNumberRule(LIMITS.days),
 })
 

@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import type { Violation } from '@/api/violations'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { WriteSheet } from '@/components/features/common/WriteSheet'
 import { useAttachDeduction } from '@/hooks/violations'
+import { createResolver } from '@/lib/form-resolver'
 import { createDeductionRule } from './violation-rules'
 import { DeductionField } from './ViolationFields'
 
@@ -22,7 +22,7 @@ export function AttachDeductionButton({ violation, displayName, ...limits }: Pro
   const [isOpen, setIsOpen] = useState(false)
   const attachment = useAttachDeduction(violation, displayName, () => setIsOpen(false))
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
+    resolver: createResolver(
       z.object({ deductionIdr: createDeductionRule(limits.remainingBonusIdr) }),
     ),
     defaultValues: { deductionIdr: null },

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -8,6 +7,7 @@ import { WriteSheet } from '@/components/features/common/WriteSheet'
 import { Text } from '@/components/primitives/Text'
 import { useAddViolation, useMonthViolations } from '@/hooks/violations'
 import { formatMonth } from '@/lib/dates'
+import { createResolver } from '@/lib/form-resolver'
 import { createDeductionRule, violationSchema } from './violation-rules'
 import { CategoryField, DeductionField } from './ViolationFields'
 
@@ -25,7 +25,7 @@ export function CutBonusButton({ creatorId, displayName, month, bonusIdr, deduct
   const { data: monthViolations } = useMonthViolations(creatorId, month)
   const remainingBonusIdr = bonusIdr - deductionIdr
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(
+    resolver: createResolver(
       violationSchema.extend({ deductionIdr: createDeductionRule(remainingBonusIdr) }),
     ),
     defaultValues: { deductionIdr: null, category: 'other', note: '' },

@@ -1,13 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import inputLimits from '@/api/input-limits.json'
 import type { Withdrawal } from '@/api/withdrawals'
 import { FormTextField } from '@/components/features/common/FormFields'
 import { WriteSheet } from '@/components/features/common/WriteSheet'
 import { ChipGroup } from '@/components/primitives/ChipGroup'
 import { useRejectWithdrawal } from '@/hooks/withdrawals'
+import { createResolver } from '@/lib/form-resolver'
 import { createTextRule } from '@/lib/validation'
 
 const COMMON_REASONS = ['amount', 'account', 'duplicate'] as const
@@ -23,7 +23,7 @@ export function RejectWithdrawalSheet({ withdrawal, isOpen, onClose }: Props) {
   const { t } = useTranslation()
   const rejection = useRejectWithdrawal(withdrawal, onClose)
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(rejectionSchema),
+    resolver: createResolver(rejectionSchema),
     defaultValues: { reason: '' },
   })
   const { displayName, amountIdr } = withdrawal

@@ -1,10 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod'
-import i18next from 'i18next'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import inputLimits from '@/api/input-limits.json'
 import { FormTextField } from '@/components/features/common/FormFields'
 import { WriteButton } from '@/components/features/common/WriteButton'
@@ -14,12 +12,13 @@ import { Notice } from '@/components/primitives/Notice'
 import { Text } from '@/components/primitives/Text'
 import { EntryScreenFrame } from '@/components/sections/EntryScreenFrame'
 import { useSignIn } from '@/hooks/account'
-import { createTextRule } from '@/lib/validation'
+import { createResolver } from '@/lib/form-resolver'
+import { createTextRule, getRequiredError } from '@/lib/validation'
 import { useIsOffline } from '@/stores/connectivity'
 
 const credentialsSchema = z.object({
   email: createTextRule(inputLimits['post /auth/login'].email),
-  password: z.string().min(1, { error: () => i18next.t('common.validation.required') }),
+  password: z.string({ errorMap: getRequiredError }).min(1),
 })
 
 type Props = { expiredEmail?: string }
@@ -30,7 +29,7 @@ export function SignInScreen({ expiredEmail }: Props) {
   const signIn = useSignIn()
   const [isPasswordVisible, setIsPasswordVisible] = useState(false)
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(credentialsSchema),
+    resolver: createResolver(credentialsSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
   })
   const submitForm = handleSubmit((credentials) => signIn.submit(credentials))

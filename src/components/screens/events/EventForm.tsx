@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { startOfToday } from 'date-fns/startOfToday'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
@@ -16,6 +15,7 @@ import { SectionLabel } from '@/components/primitives/SectionLabel'
 import { SelectField } from '@/components/primitives/SelectField'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useSaveEvent } from '@/hooks/events'
+import { createResolver } from '@/lib/form-resolver'
 
 const METRICS: EventMetric[] = ['diamonds', 'hours']
 
@@ -26,7 +26,7 @@ export function EventForm({ event, onSaved }: Props) {
   const { t } = useTranslation()
   const save = useSaveEvent(event?.id, onSaved)
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(eventFormSchema),
+    resolver: createResolver(eventFormSchema),
     defaultValues: createDefaultValues(event),
   })
   return (

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, useWatch, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
@@ -14,6 +13,7 @@ import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { usePromotionQuote, useSubmitPromotion } from '@/hooks/promotions'
 import { useBannerDraft } from '@/hooks/useBannerDraft'
+import { createResolver } from '@/lib/form-resolver'
 import { navigateTo, replaceWith } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 
@@ -22,7 +22,7 @@ const DEFAULT_DAYS = 7
 export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
   const { t } = useTranslation()
   const { control, handleSubmit, getValues, trigger, formState } = useForm({
-    resolver: zodResolver(promotionFormSchema),
+    resolver: createResolver(promotionFormSchema),
     mode: 'onTouched',
     defaultValues: {
       title: route.params?.title ?? '',

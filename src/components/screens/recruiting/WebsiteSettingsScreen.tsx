@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { Controller, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import inputLimits from '@/api/input-limits.json'
 import { DiscardGuard } from '@/components/features/common/DiscardGuard'
 import { FormTextField } from '@/components/features/common/FormFields'
@@ -13,6 +12,7 @@ import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { SwitchRow } from '@/components/primitives/SwitchRow'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useSaveWebsite, useWebsite } from '@/hooks/recruiting'
+import { createResolver } from '@/lib/form-resolver'
 import { createTextRule } from '@/lib/validation'
 import { closeForm } from '@/navigation/navigate'
 
@@ -29,7 +29,7 @@ export function WebsiteSettingsScreen() {
   const website = useWebsite()
   const saveWebsite = useSaveWebsite(closeForm)
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(settingsSchema),
+    resolver: createResolver(settingsSchema),
     defaultValues: { introduction: '', showsBonusLevels: false, showsEvents: false },
     values: settingsSchema.safeParse(website.data).data,
     resetOptions: { keepDirtyValues: true },

@@ -1,8 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import { creatorsApi } from '@/api/creators'
 import { DiscardGuard } from '@/components/features/common/DiscardGuard'
 import { FormTextField } from '@/components/features/common/FormFields'
@@ -22,6 +21,7 @@ import { useOwner } from '@/hooks/account'
 import { useApiQuery } from '@/hooks/useApiQuery'
 import { useAddViolation, useMonthViolations } from '@/hooks/violations'
 import { formatMonth, shiftMonth } from '@/lib/dates'
+import { createResolver } from '@/lib/form-resolver'
 import { closeForm } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 
@@ -42,8 +42,8 @@ export function AddViolationScreen({ route }: ScreenProps<'AddViolation'>) {
 
   const deductionRule = createDeductionRule(monthViolations.data?.remainingBonusIdr ?? 0)
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(
-      violationSchema.extend({ deductionIdr: deductionRule.or(z.literal([null, 0])) }),
+    resolver: createResolver(
+      violationSchema.extend({ deductionIdr: deductionRule.or(z.literal(0).nullable()) }),
     ),
     defaultValues: { category: 'content', note: '', deductionIdr: null },
   })

@@ -1,7 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod'
+import { z } from 'zod/v3'
 import inputLimits from '@/api/input-limits.json'
 import { FormNumberField } from '@/components/features/common/FormFields'
 import { WriteButton } from '@/components/features/common/WriteButton'
@@ -12,6 +11,7 @@ import { Text } from '@/components/primitives/Text'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useBrowser } from '@/hooks/useBrowser'
 import { useIsTopUpUnavailable, useStartTopUp } from '@/hooks/wallet'
+import { createResolver } from '@/lib/form-resolver'
 import { formatRupiah } from '@/lib/format'
 import { createNumberRule } from '@/lib/validation'
 import { replaceWith } from '@/navigation/navigate'
@@ -33,7 +33,7 @@ export function TopUpFormScreen({ route }: ScreenProps<'TopUp'>) {
   const { openCheckout } = useBrowser()
   const isUnavailable = useIsTopUpUnavailable()
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: createResolver(formSchema),
     defaultValues: { amountIdr: getInitialAmount(route.params?.amountIdr) },
   })
   const topUp = useStartTopUp(({ id, status, checkoutUrl }) => {
