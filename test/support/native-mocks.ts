@@ -30,3 +30,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
   }
 })
+
+// BarChart starts a timer that it never clears, which would fire during the next test file.
+jest.mock('react-native-gifted-charts', () => ({ BarChart: () => null }))

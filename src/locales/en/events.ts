@@ -49,7 +49,7 @@ export const eventsTexts = {
   },
   form: {
     name: 'Name',
-    namePlaceholder: 'Weekend Sprint',
+    namePlaceholder: 'e.g. Weekend Sprint',
     metric: 'Ranked by',
     startAt: 'Starts',
     startHint: 'You can edit or cancel the event until then. An earlier time starts it now.',
@@ -57,7 +57,7 @@ export const eventsTexts = {
     rank: 'Rank',
     rankTaken: 'Already used.',
     prize: 'Prize',
-    prizePlaceholder: 'Money or a gift',
+    prizePlaceholder: 'e.g. Ring light',
     addPrize: 'Add a prize',
     removePrize: 'Remove prize {{number}}',
     prizesHint: 'You hand out the prizes yourself. Nothing is taken from your balance.',

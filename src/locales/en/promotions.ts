@@ -21,7 +21,7 @@ export const promotionsTexts = {
   form: {
     title: 'New promotion',
     titleField: 'Title',
-    titleExample: 'Open audition for new hosts',
+    titleExample: 'e.g. Open audition for new hosts',
     targetUrl: 'Target link',
     httpsRequired: 'Enter a full link that starts with https://',
     days: 'Days',

@@ -52,7 +52,7 @@ export const eventsTexts: typeof english = {
   },
   form: {
     name: 'Nama',
-    namePlaceholder: 'Sprint Akhir Pekan',
+    namePlaceholder: 'mis. Sprint Akhir Pekan',
     metric: 'Dinilai dari',
     startAt: 'Mulai',
     startHint:
@@ -61,7 +61,7 @@ export const eventsTexts: typeof english = {
     rank: 'Peringkat',
     rankTaken: 'Sudah dipakai.',
     prize: 'Hadiah',
-    prizePlaceholder: 'Uang atau barang',
+    prizePlaceholder: 'mis. Ring light',
     addPrize: 'Tambah hadiah',
     removePrize: 'Hapus hadiah {{number}}',
     prizesHint: 'Hadiah Anda serahkan sendiri. Saldo Anda tidak dipotong.',

@@ -24,7 +24,7 @@ export const promotionsTexts: typeof english = {
   form: {
     title: 'Promosi baru',
     titleField: 'Judul',
-    titleExample: 'Audisi terbuka host baru',
+    titleExample: 'mis. Audisi terbuka host baru',
     targetUrl: 'Tautan tujuan',
     httpsRequired: 'Masukkan tautan lengkap yang diawali https://',
     days: 'Jumlah hari',

@@ -13,6 +13,7 @@ export function AuditEntryRow({ entry }: Props) {
     <ListRow
       title={t(`account.audit.actions.${entry.action}`)}
       description={details.filter(Boolean).join(' · ')}
+      descriptionLineCount={4}
       value={entry.amountIdr === null ? undefined : formatRupiah(entry.amountIdr)}
       valueCaption={formatTime(entry.createdAt)}
     />

@@ -24,6 +24,8 @@ export function InsightChips({ value, onChange }: Props) {
   if (options.length === 0) return null
   return (
     <ChipGroup
+      // The selected chip moves when the counts arrive, and only a new layout scrolls to it.
+      key={summary ? 'loaded' : 'loading'}
       label={t('insights.title')}
       options={options}
       value={selectedKind}

@@ -6,12 +6,16 @@ import { Figure } from '@/components/primitives/Figure'
 import { Text } from '@/components/primitives/Text'
 import { formatHours, formatInteger, formatRupiah } from '@/lib/format'
 
+/** Above this, the three figures fit one row of a 320 pt screen only in smaller type. */
+const MAX_DIAMONDS_IN_LARGE_TYPE = 999_999
+
 type Props = { detail: BonusDetail }
 
 /** A creator's net and level, and the figures that earned them. */
 export function BonusHeadline({ detail }: Props) {
   const { t } = useTranslation()
   const { month, levelReached: level } = detail
+  const valueVariant = detail.diamonds > MAX_DIAMONDS_IN_LARGE_TYPE ? 'subtitle' : 'title'
   const stats = [
     { label: t('recaps.bonus.diamonds'), value: formatInteger(detail.diamonds) },
     { label: t('recaps.bonus.liveMinutes'), value: formatHours(detail.liveMinutes) },
@@ -31,11 +35,11 @@ export function BonusHeadline({ detail }: Props) {
         <Figure value={formatRupiah(detail.netIdr)} color="inverseText" />
       </Card>
       {/* Columns as wide as their content, because diamonds need far more room than days. */}
-      <Card className="flex-row flex-wrap justify-between gap-3">
+      <Card className="flex-row flex-wrap justify-between gap-2">
         {stats.map(({ label, value }) => (
           <View key={label} accessible>
             <Text variant="overline">{label}</Text>
-            <Text variant="title">{value}</Text>
+            <Text variant={valueVariant}>{value}</Text>
           </View>
         ))}
       </Card>
