@@ -14,6 +14,7 @@ export const homeTexts = {
     diamonds: 'Diamonds',
     liveMinutes: 'Hours',
     noReport: 'No report',
+    summary: 'Chart of {{metric}} over 12 months. The highest is {{value}}, in {{month, month}}.',
   },
   firstRun: {
     title: 'See how your agency is doing',

@@ -16,6 +16,7 @@ export const homeTexts: typeof english = {
     diamonds: 'Berlian',
     liveMinutes: 'Jam',
     noReport: 'Belum ada laporan',
+    summary: 'Grafik {{metric}} selama 12 bulan. Tertinggi {{value}}, pada {{month, month}}.',
   },
   firstRun: {
     title: 'Lihat perkembangan agensi Anda',

@@ -59,6 +59,17 @@ export function MonthBarChart({ months, formatAmount = formatRupiah }: Props) {
     }
   }
 
+  function summariseChart(): string {
+    const highestBar = axis
+      .map((month) => createBar(month, metric))
+      .reduce((highest, bar) => (bar.value >= highest.value ? bar : highest))
+    return t('home.chart.summary', {
+      metric: t(`home.chart.${metric}`),
+      month: highestBar.month,
+      value: highestBar.valueText,
+    })
+  }
+
   function showMetric(newMetric: Metric): void {
     setMetric(newMetric)
     pager.current?.scrollTo({ x: METRICS.indexOf(newMetric) * width, animated: false })
@@ -80,7 +91,7 @@ export function MonthBarChart({ months, formatAmount = formatRupiah }: Props) {
       />
       <View
         accessible
-        aria-live="polite"
+        accessibilityHint={summariseChart()}
         className="flex-row items-center justify-between gap-2 py-2.5"
       >
         <Text variant="subtitle">{createBar(selectedMonth, metric).valueText}</Text>

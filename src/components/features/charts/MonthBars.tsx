@@ -28,15 +28,20 @@ export function MonthBars({ bars, width, selectedMonth, onSelect }: Props) {
   }))
   return (
     <View style={{ width }}>
-      <View aria-hidden pointerEvents="none" className="absolute inset-x-0 top-0">
+      <View
+        aria-hidden
+        pointerEvents="none"
+        className="absolute top-0"
+        style={{ left: BAR_GAP / 2, right: BAR_GAP / 2 }}
+      >
         <BarChart
           data={data}
-          width={width}
+          width={width - BAR_GAP}
           height={BARS_HEIGHT}
           maxValue={100}
           barWidth={width / bars.length - BAR_GAP}
           spacing={BAR_GAP}
-          initialSpacing={BAR_GAP / 2}
+          initialSpacing={0}
           endSpacing={0}
           barBorderTopLeftRadius={2}
           barBorderTopRightRadius={2}
@@ -48,6 +53,7 @@ export function MonthBars({ bars, width, selectedMonth, onSelect }: Props) {
           hideRules
           disableScroll
           disablePress
+          animationDuration={0}
         />
       </View>
       {/* A whole column is the target, because a short bar is too small to tap. */}

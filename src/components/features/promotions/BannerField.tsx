@@ -7,6 +7,7 @@ import { Icon } from '@/components/primitives/Icon'
 import { ProgressBar } from '@/components/primitives/ProgressBar'
 import { Spinner } from '@/components/primitives/Spinner'
 import { Text } from '@/components/primitives/Text'
+import { useAnnouncement } from '@/components/primitives/useAnnouncement'
 import type { BannerDraft, BannerPhase } from '@/hooks/useBannerDraft'
 import { BannerPicture } from './BannerPicture'
 
@@ -20,15 +21,11 @@ const PHASE_FRACTIONS: Record<BannerPhase, number> = {
 function BannerPlaceholder({ phase }: { phase: BannerPhase | undefined }) {
   const { t } = useTranslation()
   const label = t(`promotions.banner.phases.${phase ?? 'empty'}`)
+  useAnnouncement(phase && label)
   return (
     <BannerPicture imageUrl={null}>
       {phase ? <Spinner /> : <Icon name="image" size="large" color="textSecondary" />}
-      <Text
-        aria-live="polite"
-        variant="footnote"
-        color="textSecondary"
-        className="px-4 pt-1 text-center"
-      >
+      <Text variant="footnote" color="textSecondary" className="px-4 pt-1 text-center">
         {label}
       </Text>
       {phase && (

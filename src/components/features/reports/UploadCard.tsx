@@ -4,6 +4,7 @@ import { WriteButton } from '@/components/features/common/WriteButton'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { ProgressBar } from '@/components/primitives/ProgressBar'
 import { Spinner } from '@/components/primitives/Spinner'
+import { useAnnouncement } from '@/components/primitives/useAnnouncement'
 import type { ReportUpload } from '@/hooks/useReportUpload'
 
 type Props = { upload: ReportUpload; onMonthChange: (month: string) => void }
@@ -12,6 +13,7 @@ type Props = { upload: ReportUpload; onMonthChange: (month: string) => void }
 export function UploadCard({ upload, onMonthChange }: Props) {
   const { t } = useTranslation()
   const { input, error, errorMessage, sentFraction } = upload
+  useAnnouncement(errorMessage)
 
   if (input && upload.isPending) {
     const isSent = sentFraction >= 1

@@ -1,6 +1,5 @@
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import type { TransactionDetail } from '@/api/wallet'
 import { Notice } from '@/components/primitives/Notice'
 import { usePrivateAmounts } from '@/hooks/usePrivateAmounts'
@@ -26,12 +25,11 @@ export function TopUpStatus({ status, topUp }: Props) {
     amount: formatAmount(topUp.paidAmountIdr ?? 0),
   })
   return (
-    <View aria-live="polite">
-      <Notice
-        tone={STATUS_TONES[status]}
-        icon={status === 'pending' ? 'clock' : undefined}
-        message={message}
-      />
-    </View>
+    <Notice
+      tone={STATUS_TONES[status]}
+      icon={status === 'pending' ? 'clock' : undefined}
+      message={message}
+      isAnnounced
+    />
   )
 }
