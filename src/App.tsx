@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 import { AppProviders } from '@/AppProviders'
 import { CrashScreen } from '@/components/screens/CrashScreen'
+import { watchLinks } from '@/navigation/link-queue'
 import { SessionGate } from '@/navigation/SessionGate'
 import type { Services } from '@/services/services'
 import { watchConnectivity } from '@/session/connectivity'
@@ -15,6 +16,8 @@ type Props = { services: Services }
 
 export function App({ services }: Props) {
   const [isReady, setIsReady] = useState(false)
+
+  useEffect(() => watchLinks(), [])
 
   useEffect(() => {
     void Promise.allSettled([loadFonts(), startApp(services)]).then(() => setIsReady(true))

@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native'
+import { subscribeToLinks, takePendingUrl } from './link-queue'
 import { DRAWER_SCREEN_NAME, type StackParams } from './navigate'
 import { routes } from './routes'
 import { isDrawerRoute, type RouteDefinition } from './types'
@@ -11,6 +12,8 @@ const mapPaths = (definitions: RouteDefinition[]): Record<string, string> =>
 
 export const linking: LinkingOptions<StackParams> = {
   prefixes: ['sanggar://'],
+  getInitialURL: takePendingUrl,
+  subscribe: subscribeToLinks,
   config: {
     // A linked detail screen opens above the drawer, so that going back stays in the app.
     initialRouteName: DRAWER_SCREEN_NAME,
