@@ -13,7 +13,7 @@ import { ToastHost } from '@/components/primitives/ToastHost'
 import { changeLanguage } from '@/locales/i18n'
 import { ServicesContext, type Services } from '@/services/services'
 import { usePreferencesStore } from '@/stores/preferences'
-import { ColorSchemeContext } from '@/tokens/theme'
+import { ColorSchemeContext, tokens } from '@/tokens/theme'
 
 type Props = { services: Services; children: ReactNode }
 
@@ -30,7 +30,9 @@ export function AppProviders({ services, children }: Props) {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView style={{ flex: 1 }}>
+        <GestureHandlerRootView
+          style={{ flex: 1, backgroundColor: tokens.colors[colorScheme].background }}
+        >
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ColorSchemeContext value={colorScheme}>

@@ -1,13 +1,14 @@
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { BackHandler } from 'react-native'
 
-/** Replaces Android's back action with `onPress` while the component is mounted. */
+/** Replaces Android's back action with `onPress`. The component that mounted last has priority. */
 export function useBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress)
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress()
+      handlePress()
       return true
     })
     return () => subscription.remove()
-  }, [onPress])
+  }, [])
 }

@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer'
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { memo, useEffect, useState, type ComponentType } from 'react'
+import { useTranslation } from 'react-i18next'
 import { useWindowDimensions } from 'react-native'
 import { DrawerMenu } from '@/components/sections/DrawerMenu'
 import { useIsSignedIn, useSessionStore } from '@/stores/session'
@@ -15,6 +16,7 @@ const Drawer = createDrawerNavigator()
 const Stack = createNativeStackNavigator()
 
 function DrawerNavigator() {
+  const { t } = useTranslation()
   const width = Math.min(MAX_DRAWER_WIDTH, useWindowDimensions().width - 56)
   return (
     <Drawer.Navigator
@@ -24,6 +26,7 @@ function DrawerNavigator() {
       screenOptions={{
         headerShown: false,
         drawerType: 'front',
+        overlayAccessibilityLabel: t('common.close'),
         drawerStyle: { width, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
       }}
     >

@@ -38,6 +38,13 @@ test("the app switcher is covered with the platform's own call", async () => {
   ).toHaveBeenCalled()
 })
 
+test('Android sets the secure flag again for a recreated activity', async () => {
+  await deviceAppSwitcher.hideContent()
+  await deviceAppSwitcher.hideContent()
+  const keys = ScreenCapture.preventScreenCaptureAsync.mock.calls.map(([key]) => key)
+  expect(new Set(keys).size).toBe(keys.length)
+})
+
 const chooseInstant = Platform.select({
   ios: (instant) => fireEvent(screen.UNSAFE_getByType(NativePicker), 'valueChange', {}, instant),
   android(instant) {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 export type FieldProps = { label: string; hint?: string; error?: string; className?: string }
 
@@ -12,6 +13,7 @@ export function Field({
   className = '',
   children,
 }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error && `${label}: ${error}`)
   return (
     <View className={`gap-1 ${className}`}>
       <Text variant="overline" aria-hidden>

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { Icon } from './Icon'
 import { Pressable } from './Pressable'
 import { Text, type TextColor } from './Text'
+import { useIsTextLarge } from './useIsTextLarge'
 
 type Props = {
   title: string
@@ -33,6 +34,22 @@ export function ListRow(props: Props) {
     trailing,
     onPress,
   } = props
+  const isTextLarge = useIsTextLarge()
+  const lineFactor = isTextLarge ? 2 : 1
+  const values = (
+    <>
+      {value ? (
+        <Text variant="bodyStrong" color={props.valueColor}>
+          {value}
+        </Text>
+      ) : null}
+      {valueCaption ? (
+        <Text variant="footnote" color="textSecondary">
+          {valueCaption}
+        </Text>
+      ) : null}
+    </>
+  )
   const content = (
     <>
       {props.leading}
@@ -40,7 +57,7 @@ export function ListRow(props: Props) {
         <View className="flex-row items-center gap-1.5">
           <Text
             variant="bodyStrong"
-            numberOfLines={props.titleAccessory ? 1 : 2}
+            numberOfLines={(props.titleAccessory ? 1 : 2) * lineFactor}
             className="shrink"
           >
             {title}
@@ -48,22 +65,18 @@ export function ListRow(props: Props) {
           {props.titleAccessory}
         </View>
         {description ? (
-          <Text variant="footnote" color="textSecondary" numberOfLines={descriptionLineCount}>
+          <Text
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={descriptionLineCount * lineFactor}
+          >
             {description}
           </Text>
         ) : null}
+        {isTextLarge && values}
       </View>
       <View className="items-end">
-        {value ? (
-          <Text variant="bodyStrong" color={props.valueColor}>
-            {value}
-          </Text>
-        ) : null}
-        {valueCaption ? (
-          <Text variant="footnote" color="textSecondary">
-            {valueCaption}
-          </Text>
-        ) : null}
+        {!isTextLarge && values}
         {trailing ?? (onPress && !value ? <Icon name="chevron-right" /> : null)}
       </View>
     </>

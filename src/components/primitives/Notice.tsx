@@ -3,6 +3,7 @@ import { Icon, type IconName } from './Icon'
 import { Pressable } from './Pressable'
 import { Text } from './Text'
 import { TONES, type Tone } from './tones'
+import { useAnnouncement } from './useAnnouncement'
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'info',
@@ -13,10 +14,23 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 
 export type Action = { label: string; onPress: () => void }
 
-type Props = { message: string; tone?: Tone; icon?: IconName; action?: Action }
+type Props = {
+  message: string
+  tone?: Tone
+  icon?: IconName
+  action?: Action
+  isAnnounced?: boolean
+}
 
-/** An inline message. The `accent` tone is for errors and is announced. */
-export function Notice({ message, tone = 'neutral', icon, action }: Props) {
+/** An inline message. The `accent` tone is for errors and is announced by default. */
+export function Notice({
+  message,
+  tone = 'neutral',
+  icon,
+  action,
+  isAnnounced = tone === 'accent',
+}: Props) {
+  useAnnouncement(isAnnounced ? message : undefined)
   const { surfaceClass, color } = TONES[tone]
   return (
     <View

@@ -1,4 +1,12 @@
-import { Pressable as NativePressable, type PressableProps } from 'react-native'
+import {
+  Platform,
+  Pressable as NativePressable,
+  type PressableProps,
+  type Role,
+} from 'react-native'
+
+/** iOS has no trait for these roles, so VoiceOver would read such a control as plain text. */
+const UNSUPPORTED_ROLES: Role[] = Platform.OS === 'ios' ? ['tab', 'menuitem'] : []
 
 type Props = Omit<PressableProps, 'style'> & {
   /** What a screen reader says. */
@@ -8,7 +16,7 @@ type Props = Omit<PressableProps, 'style'> & {
 export function Pressable({ label, role = 'button', className = '', ...props }: Props) {
   return (
     <NativePressable
-      role={role}
+      role={UNSUPPORTED_ROLES.includes(role) ? 'button' : role}
       aria-label={label}
       className={`active:opacity-60 ${className}`}
       {...props}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
 import { useColors } from '@/tokens/theme'
 import { Button } from './Button'
-import type { ChoiceProps } from './option'
+import { findOptionLabel, type ChoiceProps } from './option'
 import { Pressable } from './Pressable'
 import { Sheet } from './Sheet'
 
@@ -35,7 +35,7 @@ function WheelSelect<Value extends string>({
     <>
       <Pressable
         label={label}
-        aria-valuetext={options.find((option) => option.value === value)?.label}
+        aria-valuetext={findOptionLabel({ options, value })}
         onPress={() => setDraftValue(value)}
         className={className}
       >
@@ -50,7 +50,7 @@ function WheelSelect<Value extends string>({
         }
       >
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           selectedValue={draftValue ?? value}
           onValueChange={setDraftValue}
           itemStyle={{ color: colors.text }}
@@ -76,10 +76,13 @@ function DialogSelect<Value extends string>({
       <View aria-hidden>{children}</View>
       <Picker
         aria-label={label}
+        // Android's picker drops every `aria-*` prop.
+        accessibilityLabel={`${label}, ${findOptionLabel({ options, value })}`}
         prompt={label}
         selectedValue={value}
         onValueChange={(newValue) => onChange(newValue)}
-        style={[StyleSheet.absoluteFill, { opacity: 0.01 }]}
+        // TalkBack skips a view whose opacity is 0.
+        style={[StyleSheet.absoluteFill, { opacity: 0.001 }]}
       >
         {renderItems({ options })}
       </Picker>

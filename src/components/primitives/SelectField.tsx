@@ -1,6 +1,6 @@
 import { Field, FieldBox, type FieldProps } from './Field'
 import { Icon } from './Icon'
-import type { ChoiceProps } from './option'
+import { findOptionLabel, type ChoiceProps } from './option'
 import { Select } from './Select'
 import { Text } from './Text'
 
@@ -15,7 +15,7 @@ export function SelectField<Value extends string>({
       <Select label={fieldProps.label} options={options} value={value} onChange={onChange}>
         <FieldBox hasError={Boolean(fieldProps.error)}>
           <Text numberOfLines={1} className="flex-1">
-            {options.find((option) => option.value === value)?.label}
+            {findOptionLabel({ options, value })}
           </Text>
           <Icon name="chevron-down" />
         </FieldBox>

@@ -7,7 +7,7 @@ import { SheetPanel } from './SheetPanel'
 import { Text } from './Text'
 import { ThemeScope } from './ThemeScope'
 
-/** True while the PIN sheet or the sign-in screen must be on top, which a modal would cover. */
+/** True while the PIN sheet, Sign in or another screen must be on top, which a modal would cover. */
 export const SheetsSuspendedContext = createContext(false)
 
 type Props = {

@@ -1,18 +1,22 @@
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, View } from 'react-native'
-import Animated, { SlideInDown } from 'react-native-reanimated'
+import Animated, { FadeInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { tokens } from '@/tokens/theme'
+import { useIsInForeground } from './useIsInForeground'
 
-const ENTERING_ANIMATION = SlideInDown.duration(tokens.motion.sheetDurationMs)
+// `SlideInDown` ends at the first layout's position, even if the content has changed height since.
+const ENTERING_ANIMATION = FadeInDown.duration(tokens.motion.sheetDurationMs)
 
 type Props = { label: string; onClose: () => void; children: ReactNode }
 
-/** A scrim and a panel that slides up over it. Reanimated skips the slide under reduced motion. */
+/** A scrim and a panel that rises over it. Reanimated skips the animation under reduced motion. */
 export function SheetPanel({ label, onClose, children }: Props) {
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
+  // The blur in the iOS app switcher lies under a modal.
+  const opacity = useIsInForeground() ? 1 : 0
   return (
     <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top }}>
       <Pressable
@@ -27,7 +31,7 @@ export function SheetPanel({ label, onClose, children }: Props) {
           aria-label={label}
           onAccessibilityEscape={onClose}
           className="shrink rounded-t bg-surface"
-          style={{ paddingBottom: Math.max(insets.bottom, 16) }}
+          style={{ opacity, paddingBottom: Math.max(insets.bottom, 16) }}
         >
           {children}
         </View>

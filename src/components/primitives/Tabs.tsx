@@ -11,6 +11,7 @@ export function Tabs<Value>({ options, value, onChange }: ChoiceProps<Value>) {
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-6"
       >
         {options.map((option) => {

@@ -6,7 +6,7 @@ export type TextFieldProps = FieldProps & InputProps
 export function TextField({ label, hint, error, className, ...props }: TextFieldProps) {
   return (
     <Field label={label} hint={hint} error={error} className={className}>
-      <Input label={label} hasError={Boolean(error)} {...props} />
+      <Input label={label} accessibilityHint={error ?? hint} hasError={Boolean(error)} {...props} />
     </Field>
   )
 }

@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
 import type { ToastOptions } from '@/lib/toast'
@@ -46,7 +47,16 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Toasts appear above a screen's footer, clear of its header and its main button. */
 export function ToastHost() {
+  const insets = useSafeAreaInsets()
+  // The library avoids the keyboard only on iOS, and not the footer above it.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
   return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={useSafeAreaInsets().bottom + 96} />
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 top-0"
+      style={{ bottom: Math.max(keyboardHeight, insets.bottom) }}
+    >
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={96} avoidKeyboard={false} />
+    </View>
   )
 }

@@ -5,3 +5,10 @@ export type ChoiceProps<Value> = {
   value: Value
   onChange: (value: Value) => void
 }
+
+export function findOptionLabel<Value>({
+  options,
+  value,
+}: Omit<ChoiceProps<Value>, 'onChange'>): string {
+  return options.find((option) => option.value === value)?.label ?? ''
+}

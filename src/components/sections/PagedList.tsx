@@ -82,8 +82,11 @@ export function PagedList<Item>({
     )
   }
 
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
+  async function loadNextPage(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return
+    // `fetchNextPage` would cancel a running refetch, and leave the loaded pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false })
+    await query.fetchNextPage({ cancelRefetch: false })
   }
 
   return (

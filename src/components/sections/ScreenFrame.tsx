@@ -1,25 +1,27 @@
-import { DrawerActions, useNavigation } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/native'
+import { useContext, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Keyboard, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { QueryState } from '@/components/features/common/QueryContent'
 import { StatusStrips } from '@/components/features/common/StatusStrips'
 import { IconButton } from '@/components/primitives/IconButton'
+import { SheetsSuspendedContext } from '@/components/primitives/Sheet'
 import { Text } from '@/components/primitives/Text'
+import { useIsTextLarge } from '@/components/primitives/useIsTextLarge'
 
 function NavigationButton() {
   const { t } = useTranslation()
   const navigation = useNavigation()
+
+  function openDrawer(): void {
+    Keyboard.dismiss()
+    navigation.dispatch(DrawerActions.openDrawer())
+  }
+
   if (navigation.getState()?.type === 'drawer') {
-    return (
-      <IconButton
-        icon="menu"
-        label={t('common.openMenu')}
-        onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
-      />
-    )
+    return <IconButton icon="menu" label={t('common.openMenu')} onPress={openDrawer} />
   }
   return <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
 }
@@ -35,30 +37,53 @@ export type ScreenFrameProps = {
   children: ReactNode
 }
 
+type Props = ScreenFrameProps & { onFooterHeightChange?: (height: number) => void }
+
 /** The title bar, the status strips and the footer. `children` fill the space between them. */
-export function ScreenFrame({ title, actions, query, footer, children }: ScreenFrameProps) {
+export function ScreenFrame({
+  title,
+  actions,
+  query,
+  footer,
+  onFooterHeightChange,
+  children,
+}: Props) {
   const insets = useSafeAreaInsets()
+  const isTextLarge = useIsTextLarge()
+  // A link or a notification can open another screen while a sheet of this one is open.
+  const isFocused = useIsFocused()
+  const areSheetsSuspended = useContext(SheetsSuspendedContext) || !isFocused
   return (
-    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <View className="min-h-14 flex-row items-center px-1.5">
-        <NavigationButton />
-        <Text role="heading" variant="title" numberOfLines={1} className="flex-1 pl-1 pr-2">
-          {title}
-        </Text>
-        {actions}
-      </View>
-      <StatusStrips query={query} />
-      <View className="flex-1">{children}</View>
-      {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View
-            className="gap-2 border-t border-border bg-background px-4 pt-3"
-            style={{ paddingBottom: insets.bottom + 12 }}
+    <SheetsSuspendedContext value={areSheetsSuspended}>
+      <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+        <View className="min-h-14 flex-row items-center px-1.5">
+          <NavigationButton />
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={isTextLarge ? 2 : 1}
+            className="flex-1 pl-1 pr-2"
           >
-            {footer}
-          </View>
-        </KeyboardStickyView>
-      ) : null}
-    </View>
+            {title}
+          </Text>
+          {actions}
+        </View>
+        <StatusStrips query={query} />
+        <View className="flex-1">{children}</View>
+        {footer ? (
+          <KeyboardStickyView offset={{ opened: insets.bottom }}>
+            <View
+              className="gap-2 border-t border-border bg-background px-4 pt-3"
+              style={{ paddingBottom: insets.bottom + 12 }}
+              onLayout={({ nativeEvent }) =>
+                onFooterHeightChange?.(nativeEvent.layout.height - insets.bottom)
+              }
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </SheetsSuspendedContext>
   )
 }

@@ -1,20 +1,22 @@
+import { useState } from 'react'
 import { View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame'
 import { useRefreshControl } from './useRefreshControl'
 
-/** Keeps a focused field above the keyboard and the footer that rides on it. */
-const KEYBOARD_CLEARANCE = 130
+/** The space under a focused field's cursor, for the rest of its box and its error. */
+const FIELD_CLEARANCE = 56
 
 /** A screen of stacked cards or fields. With a `query`, it can be pulled to refresh. */
 export function ScrollingScreen({ children, ...frameProps }: ScreenFrameProps) {
   const insets = useSafeAreaInsets()
   const refreshControl = useRefreshControl()
+  const [footerHeight, setFooterHeight] = useState(0)
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} onFooterHeightChange={setFooterHeight}>
       <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
+        bottomOffset={footerHeight + FIELD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         refreshControl={frameProps.query && refreshControl}
         contentContainerStyle={{

@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon, type IconName } from '@/components/primitives/Icon'
 import { Notice } from '@/components/primitives/Notice'
 import { Text } from '@/components/primitives/Text'
+import { useAnnouncement } from '@/components/primitives/useAnnouncement'
 import { formatRecentTime } from '@/lib/dates'
 import { useIsOffline } from '@/stores/connectivity'
 import { listPendingWrites, usePendingWritesStore } from '@/stores/pending-writes'
@@ -10,10 +12,10 @@ import { usePinPromptStore } from '@/stores/pin-prompt'
 import type { QueryState } from './QueryContent'
 
 function Strip({ icon, message }: { icon: IconName; message: string }) {
+  useAnnouncement(useIsFocused() ? message : undefined)
   return (
     <View
       role="status"
-      aria-live="polite"
       className="mb-2 flex-row items-center justify-center gap-1.5 bg-warningSurface px-4 py-2"
     >
       <Icon name={icon} size="small" color="warning" />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { CodeField } from 'react-native-confirmation-code-field'
+import { useAnnouncement } from '@/components/primitives/useAnnouncement'
 
 export const PIN_LENGTH = 6
 
@@ -9,13 +10,10 @@ type Props = { digitCount: number; isActive: boolean }
 /** Shows how many digits are entered. The digits themselves never reach a native text field. */
 export function PinCells({ digitCount, isActive }: Props) {
   const { t } = useTranslation()
+  const label = t('pin.progress', { digitCount })
+  useAnnouncement(digitCount > 0 ? label : undefined)
   return (
-    <View
-      accessible
-      aria-live="polite"
-      aria-label={t('pin.progress', { digitCount })}
-      pointerEvents="none"
-    >
+    <View accessible aria-label={label} pointerEvents="none">
       <CodeField
         aria-hidden
         editable={false}

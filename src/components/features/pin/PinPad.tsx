@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Spinner } from '@/components/primitives/Spinner'
 import { Text } from '@/components/primitives/Text'
+import { useAnnouncement } from '@/components/primitives/useAnnouncement'
 import { useSecondsUntil } from '@/hooks/useSecondsUntil'
 import { formatCountdown } from '@/lib/format'
 import { playHaptic } from '@/lib/haptics'
@@ -43,6 +44,8 @@ export function PinPad({ onComplete, isBusy, errorMessage }: Props) {
     lockSeconds > 0 ? t('pin.locked', { countdown: formatCountdown(lockSeconds) }) : undefined
   const blockingMessage = lockMessage ?? (isOffline ? t('errors.offline') : undefined)
   const isDisabled = isBusy || blockingMessage !== undefined
+  // The key leaves out the countdown, which changes every second.
+  useAnnouncement(blockingMessage ?? errorMessage, blockingMessage !== undefined || errorMessage)
   return (
     <View>
       <PinCells digitCount={isBusy ? PIN_LENGTH : digitCount} isActive={!isDisabled} />

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/primitives/IconButton'
 import { SheetPanel } from '@/components/primitives/SheetPanel'
 import { Spinner } from '@/components/primitives/Spinner'
 import { Text } from '@/components/primitives/Text'
+import { useAnnouncement } from '@/components/primitives/useAnnouncement'
 import { useBackButton } from '@/hooks/useBackButton'
 import { usePinAuthorisation } from '@/hooks/usePinAuthorisation'
 import { formatRupiah } from '@/lib/format'
@@ -15,16 +16,15 @@ import type { PinPrompt, PinSummary } from '@/stores/pin-prompt'
 import { PinPad } from './PinPad'
 
 function ActionSummary({ title, amountIdr, description }: PinSummary) {
+  const { t } = useTranslation()
+  const amount = amountIdr === undefined ? undefined : formatRupiah(amountIdr)
+  useAnnouncement([title, amount, t('pin.enter')].filter(Boolean).join(', '))
   return (
     <View className="items-center gap-0.5">
-      <Text
-        role="heading"
-        variant={amountIdr === undefined ? 'title' : 'overline'}
-        className="px-8 text-center"
-      >
+      <Text role="heading" variant={amount ? 'overline' : 'title'} className="px-8 text-center">
         {title}
       </Text>
-      {amountIdr !== undefined && <Figure value={formatRupiah(amountIdr)} />}
+      {amount ? <Figure value={amount} /> : null}
       {description ? (
         <Text color="textSecondary" numberOfLines={3} className="text-center">
           {description}
@@ -36,6 +36,7 @@ function ActionSummary({ title, amountIdr, description }: PinSummary) {
 
 function UnknownOutcome({ onClose }: { onClose: () => void }) {
   const { t } = useTranslation()
+  useAnnouncement(t('pin.outcome.unknownTitle'))
   return (
     <View role="alert" className="gap-2 pt-4">
       <Spinner size="large" />
