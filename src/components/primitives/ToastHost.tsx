@@ -56,7 +56,14 @@ export function ToastHost() {
       className="absolute inset-x-0 top-0"
       style={{ bottom: Math.max(keyboardHeight, insets.bottom) }}
     >
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={96} avoidKeyboard={false} />
+      {/* Without `type`, an empty default toast is mounted for screen readers to find. */}
+      <Toast
+        type="message"
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={96}
+        avoidKeyboard={false}
+      />
     </View>
   )
 }
