@@ -21,6 +21,8 @@ type EnqueueOptions = {
   maxAttempts?: number
   /** While a job with this key is waiting, enqueueing another replaces only its payload. */
   key?: string
+  /** Jobs with the same queue name run one at a time, across all processes. */
+  queueName?: string
 }
 
 /** Enqueues `job` once per payload, in the transaction of `context` if there is one. */
@@ -28,13 +30,14 @@ export async function enqueueJobs<Payload>(
   context: Context,
   job: Job<Payload>,
   payloads: Payload[],
-  { delayMs = 0, maxAttempts = 25, key }: EnqueueOptions = {},
+  { delayMs = 0, maxAttempts = 25, key, queueName }: EnqueueOptions = {},
 ): Promise<void> {
   await context.db.execute(sql`
     select from graphile_worker.add_jobs(
       array(
         select row(
-          ${job.name}::text, payload, null, now() + ${delayMs} * interval '1 millisecond',
+          ${job.name}::text, payload, ${queueName ?? null}::text,
+          now() + ${delayMs} * interval '1 millisecond',
           ${maxAttempts}::int, ${key ?? null}::text, null, null
         )::graphile_worker.job_spec
         from json_array_elements(${JSON.stringify(payloads)}::json) as payload

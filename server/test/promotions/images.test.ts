@@ -83,6 +83,17 @@ describe('generating a banner', () => {
     await (await createTestAgency(server)).post('/promotions/banner', body).expect(200)
   })
 
+  it('uses at most two queues, so that other jobs keep their slots', async () => {
+    const agency = await createTestAgency(server)
+    for (let count = 0; count < 6; count++)
+      await agency.post('/promotions/banner', { title: '[fail]' }).expect(200)
+    const { rows } = await server.context.pool.query(
+      "select distinct queue_name from graphile_worker.jobs where task_identifier = 'generate_banner'",
+    )
+    expect(rows.length).toBeLessThanOrEqual(2)
+    expect(rows).not.toContainEqual({ queue_name: null })
+  })
+
   it('is 503 without an image model', async () => {
     const { config } = server.context
     const model = config.AI_IMAGE_MODEL

@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto'
 import { and, eq } from 'drizzle-orm'
 import type { Config } from '../../config.js'
 import { runInTransaction, type Context } from '../../context.js'
@@ -13,6 +14,9 @@ export const GENERATION_LIMIT: RateLimit = {
   maxCount: 20,
   windowSeconds: 3600,
 }
+
+/** Each queue runs one job at a time, so a slow model leaves the worker's other slots to webhooks. */
+const QUEUE_COUNT = 2
 
 function createPrompt(title: string): string {
   return [
@@ -66,7 +70,8 @@ export async function startBannerGeneration(
   await consumeRateLimit(context, GENERATION_LIMIT, agencyId)
   return runInTransaction(context, async (context) => {
     const image = await createBannerImage(context, agencyId, { title })
-    await enqueueJobs(context, generateBannerJob, [{ imageId: image.id, title }])
+    const queueName = `banners-${randomInt(QUEUE_COUNT)}`
+    await enqueueJobs(context, generateBannerJob, [{ imageId: image.id, title }], { queueName })
     return image
   })
 }
