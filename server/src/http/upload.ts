@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring'
 import { promisify } from 'node:util'
 import type { Request, Response } from 'express'
 import multer from 'multer'
@@ -32,5 +33,6 @@ export async function receiveUpload(
 export function getUploadedFile(request: Request): UploadedFile {
   if (!request.file)
     throw new ApiError(400, 'invalid_request', 'The multipart field "file" is required.')
-  return { name: request.file.originalname, content: request.file.buffer }
+  // React Native percent-encodes the name. `unescape` leaves a stray `%` as it is.
+  return { name: unescape(request.file.originalname), content: request.file.buffer }
 }

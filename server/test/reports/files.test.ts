@@ -138,3 +138,13 @@ test.each(['en', 'id'])('the %s template imports once it is filled in', async (l
     { handle: 'dinda', diamonds: 12_000, liveMinutes: 1530, validDays: 12 },
   ])
 })
+
+test.each([
+  ['Creator%20data.csv', 'Creator data.csv'],
+  ['100% final.csv', '100% final.csv'],
+])('stores the file name %s as %s', async (sentName, expectedName) => {
+  const agency = await createTestAgency(server)
+  const content = Buffer.from('handle,diamonds,minutes\nnadia,1,1')
+  const { body } = await agency.post('/reports').attach('file', content, sentName).expect(200)
+  expect(body.fileName).toBe(expectedName)
+})
