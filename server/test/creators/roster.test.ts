@@ -96,6 +96,42 @@ describe('the roster', () => {
     })
   })
 
+  it('counts again after each kind of change', async () => {
+    const getRoster = async () => (await agency.get('/roster').expect(200)).body
+    const id = randomUUID()
+    await getRoster()
+    await server.platform
+      .put(`/platform/creators/${id}`, { agencyId: agency.id, handle: 'raka', displayName: 'Raka' })
+      .expect(200)
+    expect((await getRoster()).counts).toEqual({ active: 2, inactive: 2, left: 1 })
+    await agency.patch(`/creators/${id}`, { status: 'inactive' }).expect(200)
+    expect((await getRoster()).counts).toEqual({ active: 1, inactive: 3, left: 1 })
+    await agency.patch('/roster/inactive', { ugcEnabled: false }).expect(200)
+    expect((await getRoster()).inactiveUgcEnabledCount).toBe(0)
+    const { body: report } = await agency
+      .post('/reports')
+      .attach('file', Buffer.from('handle,diamonds,minutes\nnadia,1,1'), 'report.csv')
+      .expect(200)
+    await agency.post(`/reports/${report.id}/creators`, {}).expect(200)
+    expect((await getRoster()).counts.active).toBe(2)
+  })
+
+  it('misses no creator who registers during a count', async () => {
+    await Promise.all(
+      Array.from({ length: 20 }, async (_, index) => {
+        await server.platform
+          .put(`/platform/creators/${randomUUID()}`, {
+            agencyId: agency.id,
+            handle: `raka${index}`,
+            displayName: 'Raka',
+          })
+          .expect(200)
+        await agency.get('/roster').expect(200)
+      }),
+    )
+    expect((await agency.get('/roster')).body.counts.active).toBe(21)
+  })
+
   it("switches UGC for this agency's inactive creators only", async () => {
     const otherAgency = await createTestAgency(server, { hasPin: false })
     await otherAgency.createCreator({ status: 'inactive' })

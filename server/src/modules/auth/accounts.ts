@@ -1,10 +1,12 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import { runInTransaction, type Context } from '../../context.js'
 import { isUniqueViolation } from '../../db/errors.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { ApiError, assertFieldsUnchanged, requireRow } from '../../http/errors.js'
 import { getMonth } from '../../lib/months.js'
 import { getAgency } from '../agencies/service.js'
+import { agencies } from '../agencies/tables.js'
 import type { accountInput, ownerOutput } from './schemas.js'
 import { hashPassword, verifyPassword } from './secrets.js'
 import { revokeAccountSessions } from './sessions.js'
@@ -55,12 +57,16 @@ export async function saveAccount(
   }
 }
 
+const ownerQuery = definePreparedQuery('owner', (db) =>
+  db
+    .select({ account: accounts, agency: agencies })
+    .from(accounts)
+    .innerJoin(agencies, eq(agencies.id, accounts.agencyId))
+    .where(eq(accounts.id, sql.placeholder('id'))),
+)
+
 export async function getOwner(context: Context, id: string): Promise<z.input<typeof ownerOutput>> {
-  const account = requireRow(
-    await context.db.select().from(accounts).where(eq(accounts.id, id)),
-    'account',
-  )
-  const agency = await getAgency(context, account.agencyId)
+  const { account, agency } = requireRow(await ownerQuery(context.db).execute({ id }), 'account')
   return {
     id,
     agencyId: agency.id,

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns'
-import { and, eq, gt, type SQL } from 'drizzle-orm'
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { generateToken, hashText } from '../../lib/tokens.js'
 import { agencies } from '../agencies/tables.js'
 import { accounts, sessions } from './tables.js'
@@ -22,9 +23,8 @@ export async function createSession(context: Context, accountId: string): Promis
   return token
 }
 
-/** Finds the session of `token` if it has not expired and its account is still an owner. */
-export async function findSession(context: Context, token: string): Promise<Session | undefined> {
-  const [session] = await context.db
+const sessionQuery = definePreparedQuery('session', (db) =>
+  db
     .select({
       id: sessions.id,
       ownerId: accounts.id,
@@ -37,11 +37,19 @@ export async function findSession(context: Context, token: string): Promise<Sess
     .innerJoin(agencies, eq(agencies.id, accounts.agencyId))
     .where(
       and(
-        eq(sessions.tokenHash, hashText(token)),
-        gt(sessions.expiresAt, context.clock.now()),
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
         eq(accounts.role, 'owner'),
       ),
-    )
+    ),
+)
+
+/** Finds the session of `token` if it has not expired and its account is still an owner. */
+export async function findSession(context: Context, token: string): Promise<Session | undefined> {
+  const [session] = await sessionQuery(context.db).execute({
+    tokenHash: hashText(token),
+    now: context.clock.now(),
+  })
   return session
 }
 

@@ -1,13 +1,18 @@
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import type { BonusLevel } from '../recaps/calculation.js'
 import { levelTables } from './tables.js'
 
-export async function getBonusLevels(context: Context, agencyId: string): Promise<BonusLevel[]> {
-  const [table] = await context.db
+const levelTableQuery = definePreparedQuery('level_table', (db) =>
+  db
     .select()
     .from(levelTables)
-    .where(eq(levelTables.agencyId, agencyId))
+    .where(eq(levelTables.agencyId, sql.placeholder('agencyId'))),
+)
+
+export async function getBonusLevels(context: Context, agencyId: string): Promise<BonusLevel[]> {
+  const [table] = await levelTableQuery(context.db).execute({ agencyId })
   return table?.levels ?? []
 }
 

@@ -68,6 +68,7 @@ export const submissions = pgTable(
   },
   (table) => [
     index().on(table.campaignId, table.status, table.submittedAt, table.id),
+    index().on(table.campaignId, table.submittedAt, table.id),
     index().on(table.creatorId, table.submittedAt, table.id),
     index()
       .on(table.agencyId)

@@ -1,14 +1,23 @@
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { requireRow } from '../../http/errors.js'
 import { creators, type Creator } from './tables.js'
 
-export async function getCreator(context: Context, agencyId: string, id: string): Promise<Creator> {
-  const rows = await context.db
+const creatorQuery = definePreparedQuery('creator', (db) =>
+  db
     .select()
     .from(creators)
-    .where(and(eq(creators.agencyId, agencyId), eq(creators.id, id)))
-  return requireRow(rows, 'creator')
+    .where(
+      and(
+        eq(creators.agencyId, sql.placeholder('agencyId')),
+        eq(creators.id, sql.placeholder('id')),
+      ),
+    ),
+)
+
+export async function getCreator(context: Context, agencyId: string, id: string): Promise<Creator> {
+  return requireRow(await creatorQuery(context.db).execute({ agencyId, id }), 'creator')
 }
 
 /** For platform routes, which are not limited to one agency. */

@@ -1,6 +1,7 @@
-import { and, eq, getTableColumns } from 'drizzle-orm'
+import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.js'
 import { maxAmount } from '../../lib/money.js'
 import type { creatorMonthOutput } from '../recaps/schemas.js'
@@ -10,18 +11,25 @@ import { getAvailableNet } from '../withdrawals/available-net.js'
 import type { creatorProfileOutput } from './schemas.js'
 import { creatorAliases, type Creator } from './tables.js'
 
+const aliasesQuery = definePreparedQuery('creator_aliases', (db) =>
+  db
+    .select({ handle: creatorAliases.handle })
+    .from(creatorAliases)
+    .where(
+      and(
+        eq(creatorAliases.agencyId, sql.placeholder('agencyId')),
+        eq(creatorAliases.creatorId, sql.placeholder('id')),
+      ),
+    )
+    .orderBy(creatorAliases.handle),
+)
+
 export async function getCreatorProfile(
   context: Context,
   creator: Creator,
 ): Promise<z.input<typeof creatorProfileOutput>> {
   const availableNetIdr = await getAvailableNet(context, creator.id)
-  const aliases = await context.db
-    .select({ handle: creatorAliases.handle })
-    .from(creatorAliases)
-    .where(
-      and(eq(creatorAliases.agencyId, creator.agencyId), eq(creatorAliases.creatorId, creator.id)),
-    )
-    .orderBy(creatorAliases.handle)
+  const aliases = await aliasesQuery(context.db).execute(creator)
   return {
     ...creator,
     aliases: aliases.map((alias) => alias.handle),

@@ -4,6 +4,7 @@ import { runInTransaction, type Context } from '../../context.js'
 import { isUniqueViolation } from '../../db/errors.js'
 import { ApiError, assertFieldsUnchanged } from '../../http/errors.js'
 import { getAgency } from '../agencies/service.js'
+import { invalidateCreatorCounts } from './counts.js'
 import type { creatorInput } from './schemas.js'
 import { creatorAliases, creators, type Creator } from './tables.js'
 
@@ -68,6 +69,7 @@ async function upsertCreator(context: Context, id: string, fields: CreatorFields
   assertFieldsUnchanged(stored, { agencyId: fields.agencyId })
   await context.db.update(creators).set(fields).where(eq(creators.id, id))
   await updateAliases(context, stored, fields.handle)
+  await invalidateCreatorCounts(context, fields.agencyId)
 }
 
 /** Creates or updates a creator for the platform. Omitted optional fields keep their values. */

@@ -1,8 +1,9 @@
-import { and, count, eq, ne } from 'drizzle-orm'
+import { and, eq, ne, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
-import type { Context } from '../../context.js'
+import { runInTransaction, type Context } from '../../context.js'
 import { ApiError } from '../../http/errors.js'
 import { findDisplayedRecap } from '../recaps/displayed-recap.js'
+import { getCreatorCounts, invalidateCreatorCounts } from './counts.js'
 import { getCreator } from './lookup.js'
 import type { creatorChangesInput, rosterOutput } from './schemas.js'
 import { creators, type Creator } from './tables.js'
@@ -13,20 +14,31 @@ export async function summariseRoster(
   timeZone: string,
 ): Promise<z.input<typeof rosterOutput>> {
   const recap = await findDisplayedRecap(context, agencyId, timeZone)
-  const groups = await context.db
-    .select({ status: creators.status, ugcEnabled: creators.ugcEnabled, creatorCount: count() })
-    .from(creators)
-    .where(eq(creators.agencyId, agencyId))
-    .groupBy(creators.status, creators.ugcEnabled)
-  const counts = { active: 0, inactive: 0, left: 0 }
-  for (const group of groups) counts[group.status] += group.creatorCount
-  const inactiveWithUgc = groups.find((group) => group.status === 'inactive' && group.ugcEnabled)
+  const counts = await getCreatorCounts(context, agencyId, timeZone)
   return {
     month: recap?.month ?? null,
     isProvisional: recap?.isProvisional ?? false,
     counts,
-    inactiveUgcEnabledCount: inactiveWithUgc?.creatorCount ?? 0,
+    inactiveUgcEnabledCount: counts.inactiveWithUgc,
   }
+}
+
+/** Updates the agency's creators that match `condition`, and returns their ids. */
+function updateCreators(
+  context: Context,
+  agencyId: string,
+  condition: SQL | undefined,
+  changes: z.output<typeof creatorChangesInput>,
+): Promise<{ id: string }[]> {
+  return runInTransaction(context, async (context) => {
+    const updated = await context.db
+      .update(creators)
+      .set(changes)
+      .where(and(eq(creators.agencyId, agencyId), condition))
+      .returning({ id: creators.id })
+    await invalidateCreatorCounts(context, agencyId)
+    return updated
+  })
 }
 
 /** Applies the owner's changes. Only the platform changes the status of a creator who has left. */
@@ -36,23 +48,14 @@ export async function updateCreator(
   id: string,
   changes: z.output<typeof creatorChangesInput>,
 ): Promise<Creator> {
-  const [updated] = await context.db
-    .update(creators)
-    .set(changes)
-    .where(
-      and(
-        eq(creators.agencyId, agencyId),
-        eq(creators.id, id),
-        changes.status && ne(creators.status, 'left'),
-      ),
-    )
-    .returning()
-  if (updated) return updated
-  const { handle } = await getCreator(context, agencyId, id)
+  const condition = and(eq(creators.id, id), changes.status && ne(creators.status, 'left'))
+  const updated = await updateCreators(context, agencyId, condition, changes)
+  const creator = await getCreator(context, agencyId, id)
+  if (updated.length > 0) return creator
   throw new ApiError(
     409,
     'creator_status_locked',
-    `status cannot be changed: ${handle} has left the agency.`,
+    `status cannot be changed: ${creator.handle} has left the agency.`,
   )
 }
 
@@ -62,16 +65,6 @@ export async function setInactiveCreatorsUgc(
   agencyId: string,
   ugcEnabled: boolean,
 ): Promise<number> {
-  const changed = await context.db
-    .update(creators)
-    .set({ ugcEnabled })
-    .where(
-      and(
-        eq(creators.agencyId, agencyId),
-        eq(creators.status, 'inactive'),
-        eq(creators.ugcEnabled, !ugcEnabled),
-      ),
-    )
-    .returning({ id: creators.id })
-  return changed.length
+  const condition = and(eq(creators.status, 'inactive'), eq(creators.ugcEnabled, !ugcEnabled))
+  return (await updateCreators(context, agencyId, condition, { ugcEnabled })).length
 }

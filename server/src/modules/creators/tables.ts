@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm'
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { idColumn, instantColumn } from '../../db/columns.js'
 import { agencyIdColumn } from '../agencies/tables.js'
 
@@ -44,6 +53,20 @@ export const creatorIdColumn = () =>
   uuid()
     .notNull()
     .references(() => creators.id)
+
+/** A cache of an agency's numbers of creators. `counts.ts` rebuilds a missing or outdated row. */
+export const creatorCounts = pgTable('creator_counts', {
+  agencyId: agencyIdColumn().primaryKey(),
+  active: integer().notNull(),
+  inactive: integer().notNull(),
+  left: integer().notNull(),
+  inactiveWithUgc: integer().notNull(),
+  /** Creators who joined at or after `monthStart` and have not left. */
+  joinedThisMonth: integer().notNull(),
+  monthStart: instantColumn().notNull(),
+})
+
+export type CreatorCounts = typeof creatorCounts.$inferSelect
 
 /** Former and linked handles that reports may use for a creator. */
 export const creatorAliases = pgTable(

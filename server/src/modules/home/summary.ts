@@ -1,11 +1,11 @@
-import { and, between, count, desc, eq, gte, ne, sql } from 'drizzle-orm'
+import { and, between, desc, eq, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
-import { getFirstRow } from '../../db/rows.js'
-import { getMonth, getMonthStart, shiftMonth } from '../../lib/months.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
+import { shiftMonth } from '../../lib/months.js'
 import type { Session } from '../auth/sessions.js'
 import { getBonusLevels } from '../bonus-levels/service.js'
-import { creators } from '../creators/tables.js'
+import { getCreatorCounts } from '../creators/counts.js'
 import { findDisplayedRecap } from '../recaps/displayed-recap.js'
 import { recaps, type Recap } from '../recaps/tables.js'
 import { findMissingReportMonth } from '../reports/reminder.js'
@@ -14,36 +14,28 @@ import type { homeOutput } from './schemas.js'
 
 const CHART_MONTH_COUNT = 12
 
+const chartRecapsQuery = definePreparedQuery('chart_recaps', (db) =>
+  db
+    .select()
+    .from(recaps)
+    .where(
+      and(
+        eq(recaps.agencyId, sql.placeholder('agencyId')),
+        between(recaps.month, sql.placeholder('firstMonth'), sql.placeholder('lastMonth')),
+      ),
+    )
+    .orderBy(desc(recaps.month)),
+)
+
 async function listChartRecaps(
   context: Context,
   { agencyId, timeZone }: Session,
 ): Promise<Recap[]> {
   const displayedRecap = await findDisplayedRecap(context, agencyId, timeZone)
   if (!displayedRecap) return []
-  const firstMonth = shiftMonth(displayedRecap.month, 1 - CHART_MONTH_COUNT)
-  return context.db
-    .select()
-    .from(recaps)
-    .where(
-      and(eq(recaps.agencyId, agencyId), between(recaps.month, firstMonth, displayedRecap.month)),
-    )
-    .orderBy(desc(recaps.month))
-}
-
-async function countCreators(
-  context: Context,
-  { agencyId, timeZone }: Session,
-): Promise<{ creatorCount: number; joinedCreatorCount: number }> {
-  const monthStart = getMonthStart(getMonth(context.clock.now(), timeZone), timeZone)
-  const rows = await context.db
-    .select({
-      creatorCount: count(),
-      joinedCreatorCount:
-        sql`count(*) filter (where ${gte(creators.joinedAt, monthStart)})`.mapWith(Number),
-    })
-    .from(creators)
-    .where(and(eq(creators.agencyId, agencyId), ne(creators.status, 'left')))
-  return getFirstRow(rows)
+  const lastMonth = displayedRecap.month
+  const firstMonth = shiftMonth(lastMonth, 1 - CHART_MONTH_COUNT)
+  return chartRecapsQuery(context.db).execute({ agencyId, firstMonth, lastMonth })
 }
 
 export async function getHomeSummary(
@@ -53,7 +45,7 @@ export async function getHomeSummary(
   const [balanceIdr, months, creatorCounts, levels, missingReportMonth] = await Promise.all([
     getBalance(context, session.agencyId),
     listChartRecaps(context, session),
-    countCreators(context, session),
+    getCreatorCounts(context, session.agencyId, session.timeZone),
     getBonusLevels(context, session.agencyId),
     findMissingReportMonth(context, session.agencyId, session.timeZone),
   ])
@@ -61,7 +53,8 @@ export async function getHomeSummary(
     balanceIdr,
     month: months[0]?.month ?? null,
     months,
-    ...creatorCounts,
+    creatorCount: creatorCounts.active + creatorCounts.inactive,
+    joinedCreatorCount: creatorCounts.joinedThisMonth,
     hasBonusLevels: levels.length > 0,
     missingReportMonth,
   }

@@ -1,6 +1,7 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 import type { Request } from 'express'
 import { runInTransaction, type Context } from '../../context.js'
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js'
 import { ApiError } from '../../http/errors.js'
 import type { Session } from '../auth/sessions.js'
 import { consumePinToken, hashRequest } from './pin-tokens.js'
@@ -18,9 +19,7 @@ async function findStoredOutcome(
   key: string,
   requestHash: string,
 ): Promise<Outcome | undefined> {
-  await context.db.execute(
-    sql`select pg_advisory_xact_lock(hashtextextended(${session.ownerId + key}, 0))`,
-  )
+  await acquireAdvisoryLock(context.db, `idempotency:${session.ownerId}:${key}`)
   const [stored] = await context.db
     .select()
     .from(idempotencyKeys)

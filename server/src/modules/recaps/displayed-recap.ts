@@ -1,7 +1,17 @@
-import { desc, eq } from 'drizzle-orm'
+import { desc, eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { getMonth } from '../../lib/months.js'
 import { recaps, type Recap } from './tables.js'
+
+const displayedRecapQuery = definePreparedQuery('displayed_recap', (db) =>
+  db
+    .select()
+    .from(recaps)
+    .where(eq(recaps.agencyId, sql.placeholder('agencyId')))
+    .orderBy(desc(eq(recaps.month, sql.placeholder('currentMonth'))), desc(recaps.month))
+    .limit(1),
+)
 
 /** Returns the recap that screens show by default: the current month's, else the latest. */
 export async function findDisplayedRecap(
@@ -9,12 +19,7 @@ export async function findDisplayedRecap(
   agencyId: string,
   timeZone: string,
 ): Promise<Recap | undefined> {
-  const isCurrentMonth = eq(recaps.month, getMonth(context.clock.now(), timeZone))
-  const [recap] = await context.db
-    .select()
-    .from(recaps)
-    .where(eq(recaps.agencyId, agencyId))
-    .orderBy(desc(isCurrentMonth), desc(recaps.month))
-    .limit(1)
+  const currentMonth = getMonth(context.clock.now(), timeZone)
+  const [recap] = await displayedRecapQuery(context.db).execute({ agencyId, currentMonth })
   return recap
 }

@@ -11,6 +11,7 @@ import {
   recapRowOutput,
   recapRowsQuery,
 } from './schemas.js'
+import { updateStatisticsJob } from './statistics.js'
 import { getRecapSummary, listRecapSummaries } from './summaries.js'
 
 const getRecaps = defineOwnerRoute({
@@ -59,5 +60,6 @@ const getRow = defineOwnerRoute({
 
 export const recapsModule: ServerModule = {
   name: 'recaps',
+  jobs: [updateStatisticsJob],
   routes: [getRecaps, getSummary, getRows, getRow],
 }

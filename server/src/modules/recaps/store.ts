@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { and, eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { unnestRows } from '../../db/unnest.js'
 import { ApiError, requireRow } from '../../http/errors.js'
+import { enqueueJobs } from '../../jobs/job.js'
 import { splitIntoChunks } from '../../lib/chunks.js'
 import { MAX_AMOUNT_IDR } from '../../lib/money.js'
 import type { Month } from '../../lib/months.js'
@@ -16,6 +18,7 @@ import {
   type Terms,
   type Totals,
 } from './calculation.js'
+import { updateStatisticsJob } from './statistics.js'
 import { creatorMonths, recaps, type Recap } from './tables.js'
 
 export type RecapRow = { creatorId: string } & Performance & Earnings
@@ -28,23 +31,28 @@ export type NewRecap = Pick<
   rows: RecapRow[]
 }
 
-function selectRecap(context: Context, agencyId: string, month: Month): Promise<Recap[]> {
-  return context.db
+const recapQuery = definePreparedQuery('recap', (db) =>
+  db
     .select()
     .from(recaps)
-    .where(and(eq(recaps.agencyId, agencyId), eq(recaps.month, month)))
-}
+    .where(
+      and(
+        eq(recaps.agencyId, sql.placeholder('agencyId')),
+        eq(recaps.month, sql.placeholder('month')),
+      ),
+    ),
+)
 
 export async function findRecap(
   context: Context,
   agencyId: string,
   month: Month,
 ): Promise<Recap | undefined> {
-  return (await selectRecap(context, agencyId, month))[0]
+  return (await recapQuery(context.db).execute({ agencyId, month }))[0]
 }
 
 export async function getRecap(context: Context, agencyId: string, month: Month): Promise<Recap> {
-  return requireRow(await selectRecap(context, agencyId, month), `recap of ${month}`)
+  return requireRow(await recapQuery(context.db).execute({ agencyId, month }), `recap of ${month}`)
 }
 
 export async function getCurrentTerms(
@@ -117,4 +125,5 @@ export async function saveRecap(
     .where(and(eq(creatorMonths.agencyId, recap.agencyId), eq(creatorMonths.month, recap.month)))
 
   for (const chunk of splitIntoChunks(rows)) await insertRows(context, recap, chunk)
+  await enqueueJobs(context, updateStatisticsJob, [undefined], { key: updateStatisticsJob.name })
 }

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { requireRow } from '../../http/errors.js'
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.js'
 import type { Month } from '../../lib/months.js'
@@ -31,15 +32,24 @@ function toSummary(recap: Recap & { isWithdrawable: boolean }): RecapSummary {
   return { ...recap, terms: toTermsOutput(recap), totals: recap }
 }
 
+const summaryQuery = definePreparedQuery('recap_summary', (db) =>
+  db
+    .select(summaryColumns)
+    .from(recaps)
+    .where(
+      and(
+        eq(recaps.agencyId, sql.placeholder('agencyId')),
+        eq(recaps.month, sql.placeholder('month')),
+      ),
+    ),
+)
+
 export async function getRecapSummary(
   context: Context,
   agencyId: string,
   month: Month,
 ): Promise<RecapSummary> {
-  const rows = await context.db
-    .select(summaryColumns)
-    .from(recaps)
-    .where(and(eq(recaps.agencyId, agencyId), eq(recaps.month, month)))
+  const rows = await summaryQuery(context.db).execute({ agencyId, month })
   return toSummary(requireRow(rows, `recap of ${month}`))
 }
 

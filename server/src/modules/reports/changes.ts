@@ -8,7 +8,7 @@ import { maxAmount } from '../../lib/money.js'
 import { creators } from '../creators/tables.js'
 import type { RecapRow } from '../recaps/store.js'
 import { creatorMonths, type Recap } from '../recaps/tables.js'
-import { getAvailableNets } from '../withdrawals/available-net.js'
+import { getAvailableNets, loadDebitedCreatorIds } from '../withdrawals/available-net.js'
 import type { changeOutput } from './schemas.js'
 import { reportChanges } from './tables.js'
 
@@ -50,11 +50,15 @@ export async function findNetChanges(
 ): Promise<NetChange[]> {
   const changes = await compareNets(context, recap, rows)
   if (recap.isProvisional || recap.isPaidExternally) return changes
-  for (const chunk of splitIntoChunks(changes)) {
-    const decreases = chunk.filter((change) => getDifference(change) < 0n)
-    const creatorIds = decreases.map((change) => change.creatorId)
+  // A net is never negative, so a creator without a withdrawal cannot be overpaid.
+  const debitedCreatorIds = await loadDebitedCreatorIds(context, recap.agencyId)
+  const decreases = changes.filter(
+    (change) => getDifference(change) < 0n && debitedCreatorIds.has(change.creatorId),
+  )
+  for (const chunk of splitIntoChunks(decreases)) {
+    const creatorIds = chunk.map((change) => change.creatorId)
     const availableNets = await getAvailableNets(context, creatorIds)
-    for (const change of decreases) {
+    for (const change of chunk) {
       const availableNetIdr = (availableNets.get(change.creatorId) ?? 0n) + getDifference(change)
       change.overpaidIdr = maxAmount(0n, -availableNetIdr)
     }

@@ -8,6 +8,7 @@ import { idSchema } from '../../http/schemas.js'
 import { defineWebhook, enqueueWebhooks } from '../../integrations/webhooks.js'
 import { mapInChunks, splitIntoChunks } from '../../lib/chunks.js'
 import type { Session } from '../auth/sessions.js'
+import { invalidateCreatorCounts } from '../creators/counts.js'
 import { getCreator } from '../creators/lookup.js'
 import { creators } from '../creators/tables.js'
 import { lockWallet } from '../wallet/ledger.js'
@@ -76,6 +77,7 @@ export function addUnknownCreators(
     }))
     for (const chunk of splitIntoChunks(listUnknownCreators(matchedRows)))
       await insertCreators(context, agencyId, chunk)
+    await invalidateCreatorCounts(context, agencyId)
     return (await savePreview(context, report, rows, timeZone)).report
   })
 }

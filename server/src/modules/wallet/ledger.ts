@@ -1,6 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { bindArray } from '../../db/rows.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
+import { unnestRows } from '../../db/unnest.js'
 import { ApiError, requireRow } from '../../http/errors.js'
 import { MAX_AMOUNT_IDR, sumAmounts } from '../../lib/money.js'
 import { transactions, wallets, type Transaction } from './tables.js'
@@ -13,8 +14,15 @@ export async function openWallet(context: Context, agencyId: string): Promise<vo
   await context.db.insert(wallets).values({ agencyId }).onConflictDoNothing()
 }
 
+const walletQuery = definePreparedQuery('wallet', (db) =>
+  db
+    .select()
+    .from(wallets)
+    .where(eq(wallets.agencyId, sql.placeholder('agencyId'))),
+)
+
 export async function getBalance(context: Context, agencyId: string): Promise<bigint> {
-  const rows = await context.db.select().from(wallets).where(eq(wallets.agencyId, agencyId))
+  const rows = await walletQuery(context.db).execute({ agencyId })
   return requireRow(rows, 'agency').balanceIdr
 }
 
@@ -56,26 +64,15 @@ export async function postTransactions(
   postings: Posting[],
 ): Promise<void> {
   await changeBalance(context, agencyId, sumAmounts(postings.map((posting) => posting.amountIdr)))
+  const values = unnestRows(postings, {
+    type: 'text',
+    amountIdr: 'bigint',
+    refId: 'uuid',
+    label: 'text',
+  })
   await context.db.execute(sql`
     insert into ${transactions} (agency_id, status, created_at, type, amount_idr, ref_id, label)
-    select ${agencyId}, 'success', ${context.clock.now()}, * from unnest(
-      ${bindArray(
-        postings.map((posting) => posting.type),
-        'text',
-      )},
-      ${bindArray(
-        postings.map((posting) => posting.amountIdr),
-        'bigint',
-      )},
-      ${bindArray(
-        postings.map((posting) => posting.refId),
-        'uuid',
-      )},
-      ${bindArray(
-        postings.map((posting) => posting.label ?? null),
-        'text',
-      )}
-    )
+    select ${agencyId}, 'success', ${context.clock.now()}, * from ${values}
   `)
 }
 

@@ -5,8 +5,7 @@ import { amountOutput, idParams, monthParams } from '../../http/schemas.js'
 import type { ServerModule } from '../module.js'
 import { getCashFlow } from './cash-flow.js'
 import { getTransaction, listTransactions } from './history.js'
-import { getBalance } from './ledger.js'
-import { getOwedAmount } from './owed.js'
+import { getWalletSummary } from './owed.js'
 import { platformRoutes } from './platform-routes.js'
 import {
   cashFlowOutput,
@@ -20,10 +19,7 @@ const getWallet = defineOwnerRoute({
   path: '/wallet',
   summary: 'Get the balance and the amount owed to creators',
   response: z.object({ balanceIdr: amountOutput, owedIdr: amountOutput }),
-  handle: async (context, { session }) => ({
-    balanceIdr: await getBalance(context, session.agencyId),
-    owedIdr: await getOwedAmount(context, session.agencyId),
-  }),
+  handle: (context, { session }) => getWalletSummary(context, session.agencyId),
 })
 
 const getMonthCashFlow = defineOwnerRoute({

@@ -1,6 +1,6 @@
 import { and, eq, inArray, sql, sum } from 'drizzle-orm'
 import type { Context } from '../../context.js'
-import { bindArray } from '../../db/rows.js'
+import { definePreparedQuery } from '../../db/prepared-query.js'
 import { creatorMonths, recaps } from '../recaps/tables.js'
 import { withdrawals } from './tables.js'
 
@@ -8,16 +8,9 @@ export const isWithdrawableRecap = sql`not ${recaps.isProvisional} and not ${rec
 
 export const isDebitedWithdrawal = inArray(withdrawals.status, ['approved', 'paid'])
 
-/**
- * Returns, by creator id, the nets of all withdrawable months minus approved and paid withdrawals.
- * A negative amount means that the creator is overpaid.
- */
-export async function getAvailableNets(
-  context: Context,
-  creatorIds: string[],
-): Promise<Map<string, bigint>> {
-  const ids = bindArray(creatorIds, 'uuid')
-  const earned = context.db
+const netAmountsQuery = definePreparedQuery('net_amounts', (db) => {
+  const ids = sql`${sql.placeholder('creatorIds')}::uuid[]`
+  const earned = db
     .select({
       creatorId: creatorMonths.creatorId,
       amountIdr: sum(creatorMonths.netIdr).mapWith(BigInt),
@@ -29,7 +22,7 @@ export async function getAvailableNets(
     )
     .where(and(sql`${creatorMonths.creatorId} = any(${ids})`, isWithdrawableRecap))
     .groupBy(creatorMonths.creatorId)
-  const withdrawn = context.db
+  const withdrawn = db
     .select({
       creatorId: withdrawals.creatorId,
       amountIdr: sql`-sum(${withdrawals.amountIdr})`.mapWith(BigInt),
@@ -37,12 +30,35 @@ export async function getAvailableNets(
     .from(withdrawals)
     .where(and(sql`${withdrawals.creatorId} = any(${ids})`, isDebitedWithdrawal))
     .groupBy(withdrawals.creatorId)
+  return earned.unionAll(withdrawn)
+})
 
+/**
+ * Returns, by creator id, the nets of all withdrawable months minus approved and paid withdrawals.
+ * A negative amount means that the creator is overpaid.
+ */
+export async function getAvailableNets(
+  context: Context,
+  creatorIds: string[],
+): Promise<Map<string, bigint>> {
+  const amounts = await netAmountsQuery(context.db).execute({ creatorIds })
   const availableNets = new Map(creatorIds.map((id) => [id, 0n]))
-  for (const { creatorId, amountIdr } of await earned.unionAll(withdrawn)) {
+  for (const { creatorId, amountIdr } of amounts) {
     availableNets.set(creatorId, (availableNets.get(creatorId) ?? 0n) + amountIdr)
   }
   return availableNets
+}
+
+/** Returns the ids of the agency's creators who have an approved or paid withdrawal. */
+export async function loadDebitedCreatorIds(
+  context: Context,
+  agencyId: string,
+): Promise<Set<string>> {
+  const rows = await context.db
+    .selectDistinct({ creatorId: withdrawals.creatorId })
+    .from(withdrawals)
+    .where(and(eq(withdrawals.agencyId, agencyId), isDebitedWithdrawal))
+  return new Set(rows.map((row) => row.creatorId))
 }
 
 export async function getAvailableNet(context: Context, creatorId: string): Promise<bigint> {
