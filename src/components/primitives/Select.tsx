@@ -8,7 +8,13 @@ import { findOptionLabel, type ChoiceProps } from './option'
 import { Pressable } from './Pressable'
 import { Sheet } from './Sheet'
 
-type Props<Value> = ChoiceProps<Value> & { label: string; className?: string; children: ReactNode }
+type Props<Value> = ChoiceProps<Value> & {
+  label: string
+  /** Screen readers skip `children`, so repeat here any text of theirs besides the value. */
+  description?: string
+  className?: string
+  children: ReactNode
+}
 
 function renderItems({ options }: Pick<ChoiceProps<string>, 'options'>): ReactNode {
   return options.map((option) => <Picker.Item key={option.value} {...option} />)
@@ -16,6 +22,7 @@ function renderItems({ options }: Pick<ChoiceProps<string>, 'options'>): ReactNo
 
 function WheelSelect<Value extends string>({
   label,
+  description,
   options,
   value,
   onChange,
@@ -36,6 +43,7 @@ function WheelSelect<Value extends string>({
       <Pressable
         label={label}
         aria-valuetext={findOptionLabel({ options, value })}
+        accessibilityHint={description}
         onPress={() => setDraftValue(value)}
         className={className}
       >
@@ -65,6 +73,7 @@ function WheelSelect<Value extends string>({
 /** An invisible picker lies over `children`, takes the tap and opens the system's own dialog. */
 function DialogSelect<Value extends string>({
   label,
+  description,
   options,
   value,
   onChange,
@@ -77,7 +86,9 @@ function DialogSelect<Value extends string>({
       <Picker
         aria-label={label}
         // Android's picker drops every `aria-*` prop.
-        accessibilityLabel={`${label}, ${findOptionLabel({ options, value })}`}
+        accessibilityLabel={[label, findOptionLabel({ options, value }), description]
+          .filter(Boolean)
+          .join(', ')}
         prompt={label}
         selectedValue={value}
         onValueChange={(newValue) => onChange(newValue)}

@@ -47,6 +47,7 @@ export function ReportMonthRow({
   return (
     <Select
       label={t('reports.month.label')}
+      description={description}
       options={[...values].map((value) => ({ value, label: getLabel(value) }))}
       value={selectedValue}
       onChange={(value) => onChange(value === AUTOMATIC ? undefined : value)}
