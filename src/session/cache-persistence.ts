@@ -42,6 +42,8 @@ function createPersistOptions(ownerId: string) {
 export async function restoreCache(ownerId: string): Promise<void> {
   // The library deletes a snapshot that it cannot read. The app then starts with an empty cache.
   await persistQueryClientRestore(createPersistOptions(ownerId)).catch(() => {})
+  // The snapshot may predate the last write, however recent its data is.
+  await queryClient.invalidateQueries({ refetchType: 'none' })
 }
 
 /**
