@@ -1,7 +1,9 @@
 import { setImmediate } from 'node:timers/promises'
 
-/** The number of rows that one synchronous step handles in a few milliseconds. */
+/** The number of rows that one statement reads or writes. */
 export const CHUNK_SIZE = 2000
+/** Smaller, because another request waits for one such chunk at each of its I/O steps. */
+const SYNCHRONOUS_CHUNK_SIZE = 500
 
 export function splitIntoChunks<Item>(items: Item[], chunkSize = CHUNK_SIZE): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
@@ -14,7 +16,7 @@ export async function forEachInChunks<Item>(
   items: Item[],
   visit: (item: Item) => void,
 ): Promise<void> {
-  for (const chunk of splitIntoChunks(items)) {
+  for (const chunk of splitIntoChunks(items, SYNCHRONOUS_CHUNK_SIZE)) {
     chunk.forEach(visit)
     await setImmediate()
   }

@@ -15,6 +15,9 @@ export type WorkerPoolOptions = {
 /** An idle worker keeps its heap, so one that ran for longer than this is replaced. */
 const MAX_REUSE_DURATION_MS = 3_000
 
+/** Above the default, because tasks create millions of short-lived objects. */
+const YOUNG_GENERATION_MEGABYTES = 96
+
 /** Returns the URL of the module `worker` beside `moduleUrl`, compiled or not. */
 export function getWorkerUrl(moduleUrl: string): URL {
   return new URL(`worker${extname(moduleUrl)}`, moduleUrl)
@@ -59,7 +62,10 @@ export class WorkerPool<Task, Result> {
   }
 
   private createWorker(): Worker {
-    const resourceLimits = { maxOldGenerationSizeMb: this.options.maxHeapMegabytes }
+    const resourceLimits = {
+      maxOldGenerationSizeMb: this.options.maxHeapMegabytes,
+      maxYoungGenerationSizeMb: YOUNG_GENERATION_MEGABYTES,
+    }
     const worker = new Worker(this.options.url, { resourceLimits })
     // Without a listener, an error in an idle worker would end the process.
     return worker.on('error', () => this.idleWorkers.delete(worker))

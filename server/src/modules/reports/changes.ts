@@ -3,7 +3,7 @@ import type { z } from 'zod'
 import type { Context } from '../../context.js'
 import { unnestRows } from '../../db/unnest.js'
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.js'
-import { forEachInChunks, splitIntoChunks } from '../../lib/chunks.js'
+import { CHUNK_SIZE, forEachInChunks, selectInChunks, splitIntoChunks } from '../../lib/chunks.js'
 import { maxAmount } from '../../lib/money.js'
 import { creators } from '../creators/tables.js'
 import type { RecapRow } from '../recaps/store.js'
@@ -21,12 +21,29 @@ export type NetChange = Omit<
 const getDifference = (change: NetChange): bigint =>
   (change.netIdr ?? 0n) - (change.previousNetIdr ?? 0n)
 
+function loadNets(
+  context: Context,
+  { agencyId, month }: Recap,
+): Promise<Pick<RecapRow, 'creatorId' | 'netIdr'>[]> {
+  const { creatorId, netIdr } = creatorMonths
+  return selectInChunks((lastRow) =>
+    context.db
+      .select({ creatorId, netIdr })
+      .from(creatorMonths)
+      .where(
+        and(
+          eq(creatorMonths.agencyId, agencyId),
+          eq(creatorMonths.month, month),
+          lastRow && sql`(${netIdr}, ${creatorId}) > (${lastRow.netIdr}, ${lastRow.creatorId})`,
+        ),
+      )
+      .orderBy(netIdr, creatorId)
+      .limit(CHUNK_SIZE),
+  )
+}
+
 async function compareNets(context: Context, recap: Recap, rows: RecapRow[]): Promise<NetChange[]> {
-  const previousRows = await context.db
-    .select({ creatorId: creatorMonths.creatorId, netIdr: creatorMonths.netIdr })
-    .from(creatorMonths)
-    .where(and(eq(creatorMonths.agencyId, recap.agencyId), eq(creatorMonths.month, recap.month)))
-    .orderBy(creatorMonths.netIdr, creatorMonths.creatorId)
+  const previousRows = await loadNets(context, recap)
   const previousNets = new Map<string, bigint>()
   await forEachInChunks(previousRows, (row) => previousNets.set(row.creatorId, row.netIdr))
 

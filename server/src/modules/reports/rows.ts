@@ -7,11 +7,10 @@ import type { CheckedRow, ReportRow } from './row-checks.js'
 import { reportRows } from './tables.js'
 
 export function toReportRows(parsedRows: ParsedRow[]): Promise<ReportRow[]> {
-  return mapInChunks(parsedRows, ({ problem, ...values }) => ({
-    ...values,
-    cellProblem: problem,
-    linkedCreatorId: null,
-  }))
+  // `Object.assign` is several times faster here than rest and spread.
+  return mapInChunks(parsedRows, (row) =>
+    Object.assign({ cellProblem: row.problem, linkedCreatorId: null }, row),
+  )
 }
 
 export function loadRows(context: Context, importId: string): Promise<ReportRow[]> {
