@@ -49,6 +49,7 @@ function restrictImports(files, higherLayers) {
 module.exports = defineConfig(
   { ignores: ['server', '**/dist', '**/.expo', 'src/api/generated.d.ts'] },
   expoConfig,
+  { rules: { curly: ['error', 'multi-line'] } },
   // TypeScript checks imports, and these rules would parse every dependency again.
   {
     rules: Object.fromEntries(

@@ -18,18 +18,21 @@ function checkBundle(exportDirectory: string, platform: string): void {
   // If the format of source paths changed, FORBIDDEN_SOURCE_PATTERN would match nothing.
   if (!sources.includes('/src/App.tsx')) throw new Error(`${mapPath} does not list /src/App.tsx`)
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source))
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}`)
+  }
 
   // An export succeeds with an empty style sheet if another Metro process starts during it.
   const styleIndex = sources.findIndex((source) => source.endsWith(`/.cache/${platform}.js`))
-  if (!sourcesContent[styleIndex]?.includes('bg-background'))
+  if (!sourcesContent[styleIndex]?.includes('bg-background')) {
     throw new Error(`The ${platform} bundle holds no NativeWind styles`)
+  }
 
   const megabytes = statSync(mapPath.replace(/\.map$/, '')).size / 1e6
   const summary = `${platform}: ${sources.length} modules, ${megabytes.toFixed(2)} MB of bytecode`
-  if (megabytes >= MAX_BYTECODE_MEGABYTES)
+  if (megabytes >= MAX_BYTECODE_MEGABYTES) {
     throw new Error(`${summary}, but the limit is ${MAX_BYTECODE_MEGABYTES} MB`)
+  }
   console.log(summary)
 }
 

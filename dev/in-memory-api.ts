@@ -96,8 +96,9 @@ export class InMemoryApi {
 
     const fault = this.fault && path.includes(this.fault.match) ? this.fault.kind : null
     if (fault === 'delay') throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config)
-    if (fault === 'unreachable')
+    if (fault === 'unreachable') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)
+    }
     if (fault) throw FAULT_REFUSALS[fault]
 
     const route = this.routes.find((route) => route.method === method && route.pattern.test(path))

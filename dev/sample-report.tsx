@@ -18,8 +18,9 @@ const FILE_NAME = 'sample-creator-data.xlsx'
 
 async function downloadSample(): Promise<UploadFile['source']> {
   const url = `${addresses.simulatorUrl}/sample-report`
-  if (Platform.OS === 'web')
+  if (Platform.OS === 'web') {
     return new globalThis.File([await (await fetch(url)).blob()], FILE_NAME)
+  }
   const destination = new File(Paths.cache, FILE_NAME)
   const { uri } = await File.downloadFileAsync(url, destination, { idempotent: true })
   return { uri, name: FILE_NAME, type: 'application/octet-stream' }

@@ -8,6 +8,7 @@ export default defineConfig(
   tseslint.configs.recommended,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       '@typescript-eslint/no-unused-vars': [
         'error',
         { ignoreRestSiblings: true, argsIgnorePattern: '^_' },

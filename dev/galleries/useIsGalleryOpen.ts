@@ -5,8 +5,9 @@ import { DevSettings, Platform } from 'react-native'
 export function useIsGalleryOpen(): boolean {
   const [isOpen, setIsOpen] = useState(globalThis.location?.pathname === '/gallery')
   useEffect(() => {
-    if (Platform.OS !== 'web')
+    if (Platform.OS !== 'web') {
       DevSettings.addMenuItem('Toggle galleries', () => setIsOpen((wasOpen) => !wasOpen))
+    }
   }, [])
   return isOpen
 }

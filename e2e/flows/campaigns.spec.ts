@@ -35,8 +35,9 @@ test('acceptance 7: the total is shown, and a short balance blocks publishing', 
 }) => {
   await app.openAs(await backend.createAgency({ balanceIdr: 1_000_000 }), '/campaigns')
   await fillCampaignForm(app, '30')
-  for (const amount of ['Rp 1.500.000', 'Rp 75.000', 'Rp 1.575.000'])
+  for (const amount of ['Rp 1.500.000', 'Rp 75.000', 'Rp 1.575.000']) {
     await expect(app.getText(amount)).toBeVisible()
+  }
   await expect(app.getText('Your balance is Rp 575.000 short.')).toBeVisible()
   await expect(app.getButton('Publish')).toBeDisabled()
 })
@@ -81,8 +82,9 @@ test('a draft is published, reviewed and closed with a refund', async ({ app, ba
   expect(await getBalance(backend, owner)).toBe(737_500)
 
   const { items } = await backend.callAsOwner(owner, 'GET', '/campaigns')
-  for (const name of ['Dinda', 'Raka', 'Melati'])
+  for (const name of ['Dinda', 'Raka', 'Melati']) {
     await sendSubmission(backend, owner, items[0].id, name)
+  }
   await app.openAs(owner, `/campaigns/${items[0].id}`)
   await app.getButton('Reject, Dinda').click()
   await app.getField('Reason').fill('Too short')

@@ -36,8 +36,9 @@ test('a leaderboard moves live and freezes at the end', async ({ app, page, back
   await page.clock.install()
   const account = await backend.createAgency()
   const creatorIds: Record<string, string> = {}
-  for (const name of ['Dinda', 'Raka', 'Melati', 'Gilang', 'Nadia'])
+  for (const name of ['Dinda', 'Raka', 'Melati', 'Gilang', 'Nadia']) {
     creatorIds[name] = await backend.createCreator(account, name, name)
+  }
   const endAt = new Date(Date.now() + 3_600_000).toISOString()
   const { id, startAt } = await backend.callAsOwner(account, 'POST', '/events', {
     name: 'Flash Battle',

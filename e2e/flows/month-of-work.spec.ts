@@ -42,8 +42,9 @@ test('a new owner does a month of work through the screens', async ({ app, page,
     await app.getButton(/^Set your bonus levels/).click()
     for (const [index, fields] of LEVELS.entries()) {
       await app.getButton(/^Add (the first|a) level$/).click()
-      for (const [name, value] of Object.entries(fields))
+      for (const [name, value] of Object.entries(fields)) {
         await app.getField(`${name}, level ${index + 1}`).fill(value)
+      }
     }
     await app.confirmWithPin('Save levels')
     await expect(app.getButton('Import your first report')).toBeVisible()
@@ -200,7 +201,8 @@ test('a new owner does a month of work through the screens', async ({ app, page,
     await app.openMenuItem('Wallet')
     await expect(app.getText('Rp 1.200.000')).toBeVisible()
     await expect(app.getText('Owed to creators Rp 3.220.000')).toBeVisible()
-    for (const amount of ['−Rp 700.000', '+Rp 1.900.000', '−Rp 2.100.000', '+Rp 450.000'])
+    for (const amount of ['−Rp 700.000', '+Rp 1.900.000', '−Rp 2.100.000', '+Rp 450.000']) {
       await expect(app.getText(amount)).toBeVisible()
+    }
   })
 })

@@ -36,12 +36,13 @@ test('news arrives in the open inbox, opens in full and is marked read', async (
   const account = await backend.createAgency()
   await app.openAs(account, '/notifications')
   await expect(app.getText('No notifications yet')).toBeVisible()
-  for (const title of ['Weekend payouts', 'New guidelines'])
+  for (const title of ['Weekend payouts', 'New guidelines']) {
     await backend.runSimulatorAction('send-news', {
       agencyId: account.agencyId,
       title,
       body: 'Details.',
     })
+  }
 
   await app.getButton(/^Unread, Weekend payouts/).click()
   await expect(page.getByRole('heading', { name: 'Weekend payouts' })).toBeVisible()

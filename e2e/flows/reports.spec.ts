@@ -160,8 +160,9 @@ test('a month that was imported without levels takes them from its notice', asyn
   await app.openAs(owner, '/recap')
   await app.getButton('Set up').click()
   await app.getButton('Add the first level').click()
-  for (const [name, value] of Object.entries({ Diamonds: '10000', Hours: '20', Bonus: '200000' }))
+  for (const [name, value] of Object.entries({ Diamonds: '10000', Hours: '20', Bonus: '200000' })) {
     await app.getField(`${name}, level 1`).fill(value)
+  }
   await app.confirmWithPin('Save levels')
   await app.getButton('Apply yours').click()
   await confirmReplacement(app, 'Recalculate month')

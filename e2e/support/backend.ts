@@ -22,8 +22,9 @@ async function sendJson(
     body: isForm ? body : JSON.stringify(body),
     headers: isForm ? headers : { 'content-type': 'application/json', ...headers },
   })
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`${method} ${url} answered ${response.status}: ${await response.text()}`)
+  }
   return response.json()
 }
 
@@ -111,13 +112,15 @@ export class Backend {
       password: testLogins.password,
       role: 'owner',
     })
-    if (balanceIdr > 0)
+    if (balanceIdr > 0) {
       await this.callPlatform('PUT', `/settlements/${randomUUID()}`, {
         agencyId,
         amountIdr: balanceIdr,
       })
-    if (hasPin)
+    }
+    if (hasPin) {
       await this.callAsOwner(await this.logIn(email), 'POST', '/pin', { pin: testLogins.pin })
+    }
     return this.logIn(email)
   }
 

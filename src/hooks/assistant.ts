@@ -65,8 +65,9 @@ export function useAskQuestion(
   const attempt = useRef<{ threadId?: string; text: string; requestId: string } | null>(null)
   return useWrite({
     request(text: string) {
-      if (attempt.current?.text !== text || attempt.current.threadId !== threadId)
+      if (attempt.current?.text !== text || attempt.current.threadId !== threadId) {
         attempt.current = { threadId, text, requestId: randomUUID() }
+      }
       return assistantApi.askQuestion(attempt.current)
     },
     invalidates: ['/ai'],

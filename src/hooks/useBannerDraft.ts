@@ -54,8 +54,9 @@ export function useBannerDraft(): BannerDraft {
     onSuccess: (file) => file && upload.submit(file),
   })
   const generatedImage = useGeneratedImage(generation.result)
-  if (generatedImage?.status === 'ready' && generatedImage.id !== image?.id)
+  if (generatedImage?.status === 'ready' && generatedImage.id !== image?.id) {
     setImage(generatedImage)
+  }
 
   function getPhase(): BannerPhase | undefined {
     if (picker.isPending || upload.isPending) return 'uploading'

@@ -29,8 +29,9 @@ export function usePushTaps(): void {
 
   useEffect(() => {
     if (!pendingTap || !isSignedIn || isPinPromptOpen) return
-    if (!navigationRef.isReady())
+    if (!navigationRef.isReady()) {
       return navigationRef.addListener('ready', () => openTap(pendingTap))
+    }
     const timer = setTimeout(() => openTap(pendingTap))
     return () => clearTimeout(timer)
   }, [pendingTap, isSignedIn, isPinPromptOpen])

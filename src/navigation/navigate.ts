@@ -42,6 +42,7 @@ export function replaceWith(...[name, params]: Destination): void {
 /** Leaves a finished form for the screen under it, without the question about unsaved changes. */
 export function closeForm(): void {
   const previousRoute = navigationRef.getRootState()?.routes.at(-2)
-  if (previousRoute)
+  if (previousRoute) {
     navigationRef.dispatch(StackActions.popTo(previousRoute.name, undefined, { merge: true }))
+  }
 }

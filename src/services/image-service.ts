@@ -21,8 +21,9 @@ async function cropToBanner(uri: string): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(uri)
   // The rendered size has the EXIF orientation applied, as the crop does.
   const { width, height } = await context.renderAsync()
-  if (width < BANNER_SIZE.width || height < BANNER_SIZE.height)
+  if (width < BANNER_SIZE.width || height < BANNER_SIZE.height) {
     throw new ApiError(422, 'image_too_small', `The image is ${width}x${height}`, { width, height })
+  }
   const cropHeight = Math.min(height, Math.floor(width / BANNER_ASPECT_RATIO))
   const cropWidth = cropHeight * BANNER_ASPECT_RATIO
   const originX = Math.floor((width - cropWidth) / 2)

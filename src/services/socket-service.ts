@@ -92,8 +92,9 @@ const subscriptions = new Set<Subscription>()
 export const deviceSocketService: SocketService = {
   connect: (options) =>
     openConnection(options, (name, payload) => {
-      for (const subscription of subscriptions)
+      for (const subscription of subscriptions) {
         if (subscription.name === name) subscription.handler(payload)
+      }
     }),
   subscribe(name, handler) {
     const subscription = { name, handler }

@@ -61,8 +61,9 @@ export function persistCache(ownerId: string): () => void {
   }
 
   const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
-    if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual)
+    if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual) {
       timer ??= setTimeout(saveCache, SAVE_DELAY_MS)
+    }
   })
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state !== 'active') saveCache()

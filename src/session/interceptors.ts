@@ -16,10 +16,12 @@ async function handleFailure(services: Services, error: unknown): Promise<never>
   const { status, code, details } = toApiError(error)
   const sentAuthorization = isAxiosError(error) ? error.config?.headers.Authorization : undefined
   // A late 401 for an earlier token must not end the session that replaced it.
-  if (status === 401 && sentAuthorization && sentAuthorization === getAuthorization())
+  if (status === 401 && sentAuthorization && sentAuthorization === getAuthorization()) {
     await expireSession(services.tokenStore)
-  if (status === 423)
+  }
+  if (status === 423) {
     usePinLockStore.setState({ unlockTime: Date.now() + Number(details.retryAfterSeconds) * 1000 })
+  }
   if (code !== 'cancelled' && isUnreachableStatus(status)) void probeServer()
   throw error
 }

@@ -28,8 +28,9 @@ export async function beginSession(
 }
 
 export async function expireSession(tokenStore: TokenStore): Promise<void> {
-  if (navigationRef.isReady())
+  if (navigationRef.isReady()) {
     useSessionStore.setState({ savedNavigationState: navigationRef.getRootState() })
+  }
   useTokenStore.setState({ token: null })
   await tokenStore.deleteToken()
 }

@@ -44,8 +44,9 @@ function classifyFailure(error: ApiError, isTokenSpent: boolean): WriteOutcome {
 }
 
 function describeOutcome(title: string, outcome: WriteOutcome): ToastOptions {
-  if (outcome.status === 'succeeded')
+  if (outcome.status === 'succeeded') {
     return { tone: 'info', message: i18next.t('pin.outcome.succeeded', { title }) }
+  }
   const reason = outcome.status === 'refused' ? ` ${describeError(outcome.error)}` : ''
   return { tone: 'error', message: i18next.t('pin.outcome.notApplied', { title }) + reason }
 }

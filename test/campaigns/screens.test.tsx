@@ -94,8 +94,9 @@ test('publishing sends the total that was shown, and a retry reuses the draft', 
     })
   await renderApp({ api, path: '/campaign-form' })
   const values = { Title: 'Clips', Brief: 'Cut one.', 'Reward per approval': '50000', Quota: '2' }
-  for (const [label, text] of Object.entries(values))
+  for (const [label, text] of Object.entries(values)) {
     fireEvent.changeText(screen.getByLabelText(label), text)
+  }
   await screen.findByText('Rp 105.000')
   await pressButton('Publish')
   await enterPin()

@@ -59,15 +59,18 @@ async function streamAnswer(
 export function createChatRouter(): Router {
   return Router().post('/chat/completions', async (request, response) => {
     const { data: body, error } = requestSchema.safeParse(request.body)
-    if (error)
+    if (error) {
       return response.status(400).json(createErrorBody('invalid_request_error', error.message))
+    }
     const fault = /#(error|busy|interrupt|slow)\b/.exec(
       body.messages.at(-1)?.content.split('\n\n').at(-1) ?? '',
     )?.[0]
-    if (fault === '#error')
+    if (fault === '#error') {
       return response.status(500).json(createErrorBody('server_error', 'forced failure.'))
-    if (fault === '#busy')
+    }
+    if (fault === '#busy') {
       return response.status(429).json(createErrorBody('rate_limit_error', 'forced rate limit.'))
+    }
 
     const content = composeAnswer(body.messages)
     const created = Math.floor(Date.now() / 1000)

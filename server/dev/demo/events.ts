@@ -72,6 +72,7 @@ export async function seedEvents(context: Context, agency: DemoAgency): Promise<
     }))
     await recordActivities(pastContext, activities)
   }
-  for (const { endDay } of EVENTS.filter((event) => event.endDay < 0))
+  for (const { endDay } of EVENTS.filter((event) => event.endDay < 0)) {
     await announceEventResultsJob.run(rewindClock(context, -endDay))
+  }
 }

@@ -28,8 +28,9 @@ export function createDemoPerson(index: number): DemoPerson {
 /** A few large earners and a long tail, growing by about 5% a month. Valid for a 28-day month. */
 export function createDemoPerformance(index: number, monthsAgo: number): Performance {
   const random = createRandom(index * 100 + monthsAgo)
-  if (index > 25 && random.nextInteger(1, 14) === 1)
+  if (index > 25 && random.nextInteger(1, 14) === 1) {
     return { diamonds: 0, liveMinutes: 0, validDays: 0 }
+  }
   const typicalDiamonds = (2_600_000 / (index + 4) ** 1.3) * 0.95 ** monthsAgo
   const seasonFactor = createRandom(monthsAgo).nextInteger(92, 108) / 100
   const diamonds = Math.round((typicalDiamonds * seasonFactor * random.nextInteger(70, 130)) / 100)

@@ -24,7 +24,8 @@ export async function seedTalent(context: Context, agency: DemoAgency): Promise<
       followerCount: Math.round(10 ** (random.nextInteger(27, 61) / 10)),
       city: random.pickItem(CITIES),
     })
-    if (INVITED_INDEXES.includes(index))
+    if (INVITED_INDEXES.includes(index)) {
       await inviteProspect(rewindClock(context, index / 2), agency.id, id)
+    }
   }
 }

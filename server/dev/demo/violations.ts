@@ -81,7 +81,8 @@ export async function seedViolations(context: Context, agency: DemoAgency): Prom
       note,
       deductionIdr: minAmount(deductionIdr, remainingBonusIdr ?? 0n),
     })
-    if (violation.isReversed && saved.deductionIdr > 0n)
+    if (violation.isReversed && saved.deductionIdr > 0n) {
       await reverseDeduction(rewindClock(context, daysAgo - 1), agency.id, saved.id)
+    }
   }
 }

@@ -23,11 +23,12 @@ const TOPUPS = [
 ]
 
 export async function seedWallet(context: Context, agency: DemoAgency): Promise<void> {
-  for (const { daysAgo, ...transfer } of TRANSFERS)
+  for (const { daysAgo, ...transfer } of TRANSFERS) {
     await recordTransfer(rewindClock(context, daysAgo), agency.id, {
       ...transfer,
       refId: randomUUID(),
     })
+  }
   for (const { daysAgo, amountIdr, paidIdr } of TOPUPS) {
     const pastContext = rewindClock(context, daysAgo)
     const id = await createTopup(pastContext, agency.id, amountIdr)

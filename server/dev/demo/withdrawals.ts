@@ -74,8 +74,9 @@ async function seedWithdrawal(
   const decisionContext = rewindClock(context, daysAgo - 0.15)
   if (status === 'rejected') await rejectWithdrawal(decisionContext, agency.id, id, reason!)
   else await approveWithdrawal(decisionContext, agency.id, id)
-  if (status === 'paid' || status === 'failed')
+  if (status === 'paid' || status === 'failed') {
     await saveTransferResult(rewindClock(context, daysAgo - 0.2), id, { status, reason })
+  }
 }
 
 export async function seedWithdrawals(context: Context, agency: DemoAgency): Promise<void> {

@@ -54,8 +54,9 @@ export class ServerProcess {
     })
     this.exit = once(this.child, 'exit')
     while (!(await fetch(`${this.url}/health`).catch(() => undefined))?.ok) {
-      if (this.child.exitCode !== null)
+      if (this.child.exitCode !== null) {
         throw new Error(`The process exited with ${this.child.exitCode} at start`)
+      }
       await sleep(50)
     }
   }

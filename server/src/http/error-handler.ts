@@ -8,8 +8,9 @@ function toApiError(error: unknown): ApiError {
   // Express and its body parser report a malformed request as an error with a 4xx `status`.
   const status = error instanceof Error && 'status' in error ? error.status : undefined
   if (status === 413) return new ApiError(413, 'body_too_large', 'The request body exceeds 256 KB.')
-  if (status === 400 || status === 415)
+  if (status === 400 || status === 415) {
     return new ApiError(status, 'invalid_request', 'The request is malformed.')
+  }
   if (isConnectionError(error)) {
     return new ApiError(
       503,

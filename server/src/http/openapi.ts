@@ -83,8 +83,9 @@ function describeWebhook({ type, summary, data }: Webhook): object {
 export function createOpenApiDocument(modules: ServerModule[]): object {
   const paths: Record<string, object> = {}
   for (const { name, routes } of modules) {
-    for (const route of routes)
+    for (const route of routes) {
       paths[route.path] = { ...paths[route.path], [route.method]: describeOperation(route, name) }
+    }
   }
   const webhooks = modules.flatMap((module) => module.webhooks ?? [])
   const socketEvents = modules.flatMap((module) => module.socketEvents ?? [])

@@ -29,8 +29,9 @@ function decodeCursor(cursor: string, columns: PgColumn[]): SQL[] {
   const values = new URLSearchParams(Buffer.from(cursor, 'base64url').toString())
   return columns.map((column, index) => {
     const result = getCursorValueSchema(column).safeParse(values.get(String(index)))
-    if (!result.success)
+    if (!result.success) {
       throw new ApiError(400, 'invalid_request', 'cursor is not valid for this list.')
+    }
     const isInteger = column.dataType === 'number' || column.dataType === 'bigint'
     return isInteger ? sql`${result.data}::bigint` : sql`${result.data}`
   })

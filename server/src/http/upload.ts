@@ -31,8 +31,9 @@ export async function receiveUpload(
 }
 
 export function getUploadedFile(request: Request): UploadedFile {
-  if (!request.file)
+  if (!request.file) {
     throw new ApiError(400, 'invalid_request', 'The multipart field "file" is required.')
+  }
   // React Native percent-encodes the name. `unescape` leaves a stray `%` as it is.
   return { name: unescape(request.file.originalname), content: request.file.buffer }
 }

@@ -20,12 +20,13 @@ export function createAiClient(
   purpose: AiPurpose,
 ): { client: OpenAI; model: string } {
   const model = getModelName(config, purpose)
-  if (!config.AI_BASE_URL || !model)
+  if (!config.AI_BASE_URL || !model) {
     throw new ApiError(
       503,
       'ai_not_configured',
       `No ${purpose} model is configured on this server.`,
     )
+  }
   // The client requires a key, and would read OPENAI_* variables for every option left unset.
   const client = new OpenAI({
     baseURL: config.AI_BASE_URL,

@@ -22,8 +22,9 @@ export const deliverWebhookJob = defineJob<{ id: string; body: string }>({
   isEnabled: (config) => config.PLATFORM_WEBHOOK_URL !== undefined,
   async run({ config }, { id, body }) {
     const { PLATFORM_WEBHOOK_URL: url, PLATFORM_WEBHOOK_SECRET: secret } = config
-    if (!url || !secret)
+    if (!url || !secret) {
       throw new Error('PLATFORM_WEBHOOK_URL and PLATFORM_WEBHOOK_SECRET are required')
+    }
     const sentAt = new Date()
     const response = await fetch(url, {
       method: 'POST',
@@ -38,8 +39,9 @@ export const deliverWebhookJob = defineJob<{ id: string; body: string }>({
       },
     })
     await response.body?.cancel()
-    if (!response.ok)
+    if (!response.ok) {
       throw new Error(`The platform answered webhook ${id} with status ${response.status}`)
+    }
   },
 })
 

@@ -21,8 +21,9 @@ async function disconnectEndedSessions(io: Server, context: Context): Promise<vo
       ),
     )
   const liveSessionIds = new Set(liveSessions.map((session) => session.id))
-  for (const socket of sockets)
+  for (const socket of sockets) {
     if (!liveSessionIds.has(socket.data.sessionId)) socket.disconnect(true)
+  }
 }
 
 /**

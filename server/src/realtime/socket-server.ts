@@ -33,9 +33,9 @@ export class SocketServer extends Server {
 export function createSocketPublisher(io: Server): Publisher {
   return {
     publish(message) {
-      if (message.type === 'emit')
+      if (message.type === 'emit') {
         io.to(getAgencyRoom(message.agencyId)).emit(message.event, message.payload)
-      else io.in(getSessionRoom(message.sessionId)).disconnectSockets(true)
+      } else io.in(getSessionRoom(message.sessionId)).disconnectSockets(true)
     },
   }
 }

@@ -65,8 +65,9 @@ describe('the prompt', () => {
 
     const prompt = JSON.stringify(await capturePrompt(agency))
 
-    for (const secret of [...settings, ...hashes, agency.token, agency.email, 'BCA 4471'])
+    for (const secret of [...settings, ...hashes, agency.token, agency.email, 'BCA 4471']) {
       expect(prompt).not.toContain(secret)
+    }
     expect(prompt).not.toMatch(/[0-9a-f]{8}-[0-9a-f]{4}-/)
   })
 

@@ -86,8 +86,9 @@ describe('threads, with the stand-in', () => {
   it('are limited per agency, and a refused request does not count', async () => {
     const agency = await createTestAgency(server)
     const other = await createTestAgency(server)
-    for (let count = 1; count < REPLY_LIMIT.maxCount; count += 1)
+    for (let count = 1; count < REPLY_LIMIT.maxCount; count += 1) {
       await consumeRateLimit(server.context, REPLY_LIMIT, agency.id)
+    }
     await agency.post('/ai/summary', { threadId: randomUUID() }).expect(404)
     await waitForReply(agency, await askQuestion(agency))
 

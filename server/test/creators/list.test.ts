@@ -68,8 +68,9 @@ it('lists everyone once, by diamonds and then those without a row, at any page s
 })
 
 it('sorts by name whatever its case', async () => {
-  for (const displayName of ['bayu', 'Citra', 'Ayu'])
+  for (const displayName of ['bayu', 'Citra', 'Ayu']) {
     await agency.createCreator({ handle: displayName.toLowerCase(), displayName })
+  }
   expect(await listHandles({ sort: 'name', limit: 1 })).toEqual(['ayu', 'bayu', 'citra'])
 })
 

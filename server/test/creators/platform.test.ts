@@ -67,8 +67,9 @@ describe('PUT /platform/creators/{id}', () => {
   })
 
   it('keeps former handles as aliases, but never the current one', async () => {
-    for (const handle of ['first', 'second', 'third', 'first'])
+    for (const handle of ['first', 'second', 'third', 'first']) {
       await putCreator({ handle }).expect(200)
+    }
     expect(await getProfile()).toMatchObject({ handle: 'first', aliases: ['second', 'third'] })
   })
 

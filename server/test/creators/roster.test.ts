@@ -41,8 +41,9 @@ describe("a creator's profile", () => {
 
   it('pages the history, newest first', async () => {
     const { id } = await agency.createCreator()
-    for (const month of ['2026-10', '2026-11', '2026-12'])
+    for (const month of ['2026-10', '2026-11', '2026-12']) {
       await agency.seedRecap(month, [{ creatorId: id }])
+    }
     const first = (await agency.get(`/creators/${id}/months?limit=2`).expect(200)).body
     const second = (await agency.get(`/creators/${id}/months?cursor=${first.nextCursor}`)).body
     expect(first.items).toMatchObject([{ month: '2026-12' }, { month: '2026-11' }])

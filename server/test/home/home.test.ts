@@ -8,8 +8,9 @@ const server = useTestServer()
 async function createAgencyWithMonths(months) {
   const agency = await createTestAgency(server)
   const creator = await agency.createCreator()
-  for (const month of months)
+  for (const month of months) {
     await agency.seedRecap(month, [{ creatorId: creator.id, diamonds: 1000 }])
+  }
   return agency
 }
 

@@ -23,8 +23,9 @@ test('requests are logged without any password, PIN or token', async () => {
     agency.token,
     headers['X-Pin-Token'],
     DEV_PLATFORM_API_KEY,
-  ])
+  ]) {
     expect(log).not.toContain(secret)
+  }
 })
 
 test('a failed statement is logged without its values', async () => {

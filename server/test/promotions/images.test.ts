@@ -77,16 +77,18 @@ describe('generating a banner', () => {
   it('is limited per agency', async () => {
     const agency = await createTestAgency(server)
     const body = { title: 'Audition' }
-    for (let count = 0; count < GENERATION_LIMIT.maxCount; count++)
+    for (let count = 0; count < GENERATION_LIMIT.maxCount; count++) {
       await agency.post('/promotions/banner', body).expect(200)
+    }
     await agency.post('/promotions/banner', body).expect(429)
     await (await createTestAgency(server)).post('/promotions/banner', body).expect(200)
   })
 
   it('uses at most two queues, so that other jobs keep their slots', async () => {
     const agency = await createTestAgency(server)
-    for (let count = 0; count < 6; count++)
+    for (let count = 0; count < 6; count++) {
       await agency.post('/promotions/banner', { title: '[fail]' }).expect(200)
+    }
     const { rows } = await server.context.pool.query(
       "select distinct queue_name from graphile_worker.jobs where task_identifier = 'generate_banner'",
     )

@@ -117,8 +117,9 @@ describe('durations', () => {
           (seconds / 3_600).toFixed(6).replace('.', ','),
           { type: 'duration', dayCount: seconds / 86_400, text: '' } as const,
         ]
-        for (const cell of cells)
+        for (const cell of cells) {
           expect(parseDuration(cell, 'hours')).toBe(Math.floor(seconds / 60))
+        }
       }),
       FUZZ_OPTIONS,
     )

@@ -144,8 +144,9 @@ test('a provisional report never replaces a full one, also not by a restore', as
   const partial = await importReport(agency, PARTIAL_CSV)
   await importReport(agency, LEVEL_1_CSV)
   const restore = (await agency.post(`/reports/${partial.id}/restore`)).body
-  for (const { id } of [restore, await previewReport(agency, PARTIAL_CSV)])
+  for (const { id } of [restore, await previewReport(agency, PARTIAL_CSV)]) {
     expect((await confirmReport(agency, id).expect(409)).body.code).toBe('full_report_exists')
+  }
   expect(await listItems(agency, '/reports')).toMatchObject([{}, { canRestore: false }])
 })
 

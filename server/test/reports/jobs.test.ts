@@ -56,9 +56,11 @@ test('previews are removed a day after their last edit, with files that no versi
 
   server.clock.set('2027-01-11T05:30:00Z')
   await deleteAbandonedPreviewsJob.run(server.context)
-  for (const { id } of [abandonedCopy, abandonedUpload])
+  for (const { id } of [abandonedCopy, abandonedUpload]) {
     await agency.get(`/reports/${id}`).expect(404)
-  for (const { id } of [confirmed, recentUpload])
+  }
+  for (const { id } of [confirmed, recentUpload]) {
     await agency.get(`/reports/${id}/file`).expect(200)
+  }
   expect(await server.context.db.$count(reportFiles)).toBe(2)
 })

@@ -121,10 +121,12 @@ test("another agency's report, month and creator are not found", async () => {
   const other = await createTestAgency(server)
   const ownPreview = await previewReport(other, createCsv('dinda,1,1,1'))
 
-  for (const suffix of ['', '/rows', '/changes', '/file'])
+  for (const suffix of ['', '/rows', '/changes', '/file']) {
     await other.get(`/reports/${id}${suffix}`).expect(404)
-  for (const suffix of ['/creators', '/confirm', '/restore'])
+  }
+  for (const suffix of ['/creators', '/confirm', '/restore']) {
     await other.post(`/reports/${id}${suffix}`, {}).expect(404)
+  }
   await other.patch(`/reports/${id}`, { mapping: MAPPING }).expect(404)
   await other.patch(`/reports/${id}`, {}).expect(404)
   await other.put(`/reports/${id}/rows/2/link`, { creatorId: null }).expect(404)

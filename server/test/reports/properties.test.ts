@@ -45,11 +45,12 @@ test("a recap's totals equal the sums of its rows", { timeout: TIMEOUT_MS }, asy
   const property = fc.asyncProperty(csvArbitrary, async (csv) => {
     await importReport(agency, csv)
     const { totals, rows } = await readRecap(agency)
-    for (const field of TOTAL_FIELDS)
+    for (const field of TOTAL_FIELDS) {
       expect(
         rows.reduce((sum, row) => sum + row[field], 0),
         field,
       ).toBe(totals[field])
+    }
   })
   await fc.assert(property, OPTIONS)
 })

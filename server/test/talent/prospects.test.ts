@@ -81,10 +81,12 @@ test('the owner sees only masked values, and nothing else is stored', async () =
 test('the search matches visible characters and no hidden ones', async () => {
   const id = await putProspect()
   const agency = await createTestAgency(server)
-  for (const search of ['@AN', 'an***8', 'bandung'])
+  for (const search of ['@AN', 'an***8', 'bandung']) {
     expect(await listIds(agency, { search }), search).toEqual([id])
-  for (const search of ['andi', 'andini88', '3456', 'a_', '%'])
+  }
+  for (const search of ['andi', 'andini88', '3456', 'a_', '%']) {
     expect(await listIds(agency, { search }), search).toEqual([])
+  }
 })
 
 test('filters combine, and the newest prospect is first', async () => {

@@ -87,8 +87,9 @@ export class MoneyModel {
   }
 
   finishWithdrawal(withdrawal: ModelWithdrawal, status: 'rejected' | 'paid' | 'failed'): boolean {
-    if (withdrawal.status !== (status === 'rejected' ? 'pending' : 'approved'))
+    if (withdrawal.status !== (status === 'rejected' ? 'pending' : 'approved')) {
       return withdrawal.status === status
+    }
     withdrawal.status = status
     return this.changeBalance(status === 'failed' ? withdrawal.amountIdr : 0)
   }

@@ -185,8 +185,9 @@ const topUp: Operation = async ({ server, agency, model, random }) => {
   const response = await agency.sendWithPin('post', '/wallet/topup', { amountIdr })
   const payment = { status: 'success', amountIdr }
   const results = [1, 2].map(() => random.pickItem([payment, { status: 'failed' }]))
-  for (const result of results)
+  for (const result of results) {
     await server.platform.put(`/platform/topups/${response.body.id}/result`, result)
+  }
   return { response, isAccepted: model.changeBalance(results.includes(payment) ? amountIdr : 0) }
 }
 

@@ -58,8 +58,9 @@ test('a request that changes the amount, the bank label or the creator is 409', 
     { amountIdr: 1 },
     { bankLabel: 'BRI' },
     { creatorId: agency.otherCreator.id },
-  ])
+  ]) {
     expect((await putRequest(id, fields)).status).toBe(409)
+  }
 })
 
 test.each([0, -1, 1.5, 1e15 + 1])('a request for %d rupiah is 400', async (amountIdr) => {

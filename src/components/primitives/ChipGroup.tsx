@@ -18,8 +18,9 @@ export function ChipGroup<Value>({
 
   /** A screen can open with a choice already made, whose chip may lie beyond the edge. */
   function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (layout.x + layout.width > width)
+    if (layout.x + layout.width > width) {
       scrollView.current?.scrollTo({ x: layout.x - width / 3, animated: false })
+    }
   }
 
   const chips = options.map((option) => (

@@ -9,9 +9,9 @@ export function useAnnouncement(message: string | undefined, key: unknown = mess
   const announceMessage = useEffectEvent(() => {
     if (!message) return
     // Without `queue`, each VoiceOver announcement interrupts the previous one.
-    if (Platform.OS === 'ios')
+    if (Platform.OS === 'ios') {
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true })
-    else AccessibilityInfo.announceForAccessibility(message)
+    } else AccessibilityInfo.announceForAccessibility(message)
   })
   useEffect(() => announceMessage(), [key])
 }

@@ -23,8 +23,9 @@ export const faultsPanel: Panel = {
       label: "Set the server's clock",
       fields: [{ name: 'instant', label: 'ISO time (empty for the real time)' }],
       async run({ clock }, { instant }) {
-        if (instant && Number.isNaN(Date.parse(instant)))
+        if (instant && Number.isNaN(Date.parse(instant))) {
           throw new Error(`"${instant}" is not an ISO time.`)
+        }
         clock.set(instant || null)
         return `The server's time is ${clock.now().toISOString()}.`
       },

@@ -33,7 +33,8 @@ export async function streamCompletion(
     if (finishReason) break
   }
   // The client ends the iteration without an error on an abort or a closed stream.
-  if (!text.trim() || !finishReason || finishReason === 'content_filter')
+  if (!text.trim() || !finishReason || finishReason === 'content_filter') {
     throw new Error(`Completion ended with finish_reason ${finishReason}, length ${text.length}`)
+  }
   return finishReason === 'length' ? 'stopped' : 'complete'
 }

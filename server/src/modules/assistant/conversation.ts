@@ -24,8 +24,9 @@ async function lockThread(context: Context, agencyId: string, id: string): Promi
 }
 
 function assertNotGenerating(lastMessage: AiMessage): void {
-  if (lastMessage.status === 'generating')
+  if (lastMessage.status === 'generating') {
     throw new ApiError(409, 'reply_in_progress', 'The thread has a reply in progress.')
+  }
 }
 
 /** Returns the thread and the position for a question, and creates the thread if it is new. */
@@ -43,8 +44,9 @@ async function prepareThread(
   const lastMessage = await lockThread(context, agencyId, threadId)
   assertNotGenerating(lastMessage)
   const position = lastMessage.position + 1
-  if (position >= MAX_MESSAGE_COUNT)
+  if (position >= MAX_MESSAGE_COUNT) {
     throw new ApiError(409, 'thread_full', `The thread has ${MAX_MESSAGE_COUNT} messages.`)
+  }
   return { threadId, position }
 }
 

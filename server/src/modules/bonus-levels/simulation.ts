@@ -57,8 +57,9 @@ async function compareTables(
     if (draftEarnings.netIdr > currentEarnings.netIdr) counts.gainingCreatorCount += 1
     if (draftEarnings.netIdr < currentEarnings.netIdr) counts.losingCreatorCount += 1
   })
-  if (draft.bonusIdr > MAX_AMOUNT_IDR || current.bonusIdr > MAX_AMOUNT_IDR)
+  if (draft.bonusIdr > MAX_AMOUNT_IDR || current.bonusIdr > MAX_AMOUNT_IDR) {
     throw new ApiError(422, 'amount_too_large', "The month's bonuses exceed Rp 10^15.")
+  }
   return { month, isProvisional, ...counts, current, draft }
 }
 

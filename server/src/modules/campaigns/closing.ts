@@ -45,12 +45,13 @@ async function closeAndRefund(context: Context, campaign: Campaign): Promise<big
 /** Closes a campaign at the owner's request. Call it in a transaction. */
 export async function closeCampaign(context: Context, agencyId: string, id: string): Promise<void> {
   const { campaign, pendingCount } = await lockForClosing(context, agencyId, id)
-  if (campaign.status !== 'published')
+  if (campaign.status !== 'published') {
     throw new ApiError(
       409,
       'campaign_not_published',
       `The campaign's status is ${campaign.status}.`,
     )
+  }
   if (pendingCount > 0) {
     const message = `${pendingCount} submissions are still pending.`
     throw new ApiError(409, 'submissions_pending', message, { count: pendingCount })

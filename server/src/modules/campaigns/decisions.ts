@@ -48,8 +48,9 @@ async function lockPendingSubmissions(
     .select()
     .from(submissions)
     .where(and(eq(submissions.agencyId, agencyId), inArray(submissions.id, ids)))
-  if (rows.length < new Set(ids).size)
+  if (rows.length < new Set(ids).size) {
     throw new ApiError(404, 'not_found', 'One of submissionIds does not exist.')
+  }
   const decided = rows.find(({ status }) => status !== 'pending' && status !== targetStatus)
   if (decided) {
     const message = `Submission ${decided.id} is already ${decided.status}.`

@@ -33,16 +33,18 @@ async function validateTerms(
   agencyId: string,
   terms: CampaignTerms,
 ): Promise<Quote> {
-  if (terms.deadline <= context.clock.now())
+  if (terms.deadline <= context.clock.now()) {
     throw new ApiError(422, 'deadline_passed', 'deadline must be in the future.')
+  }
   return quoteCampaign(context, agencyId, terms)
 }
 
 async function lockDraft(context: Context, agencyId: string, id: string): Promise<Campaign> {
   await lockWallet(context, agencyId)
   const campaign = await getCampaign(context, agencyId, id)
-  if (campaign.status !== 'draft')
+  if (campaign.status !== 'draft') {
     throw new ApiError(409, 'campaign_not_draft', 'The campaign has already been published.')
+  }
   return campaign
 }
 

@@ -16,8 +16,9 @@ export function calculateCost({ rewardIdr, quota }: Budget, feeBasisPoints: numb
 }
 
 export function assertWithinAmountLimit(cost: Cost): void {
-  if (cost.totalIdr > MAX_AMOUNT_IDR)
+  if (cost.totalIdr > MAX_AMOUNT_IDR) {
     throw new ApiError(422, 'amount_too_large', 'totalIdr would exceed 10^15.')
+  }
 }
 
 /** The rewards of the unused quota, which closing refunds. It is 0 unless published. */

@@ -16,12 +16,15 @@ import type { reviewedSubmissionOutput, submissionInput, submissionsQuery } from
 import { submissions, type Campaign, type Submission } from './tables.js'
 
 function assertCanSubmit(creator: Creator, campaign: Campaign, now: Date): void {
-  if (!creator.ugcEnabled)
+  if (!creator.ugcEnabled) {
     throw new ApiError(409, 'ugc_disabled', 'UGC is turned off for this creator.')
-  if (creator.status === 'left')
+  }
+  if (creator.status === 'left') {
     throw new ApiError(409, 'creator_left', 'The creator has left the agency.')
-  if (!isAcceptingSubmissions(campaign, now))
+  }
+  if (!isAcceptingSubmissions(campaign, now)) {
     throw new ApiError(409, 'campaign_not_open', 'The campaign does not accept submissions.')
+  }
 }
 
 /** Stores a submission. A repeat returns the stored one, even if it could not be made now. */

@@ -82,8 +82,9 @@ export async function saveCreator(
   try {
     await runInTransaction(context, (context) => upsertCreator(context, id, fields))
   } catch (error) {
-    if (!IDENTITY_CONSTRAINTS.some((constraint) => isUniqueViolation(error, constraint)))
+    if (!IDENTITY_CONSTRAINTS.some((constraint) => isUniqueViolation(error, constraint))) {
       throw error
+    }
     throw await createDuplicateError(context, id, fields)
   }
 }

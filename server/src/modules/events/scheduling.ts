@@ -9,10 +9,12 @@ import { events, type AgencyEvent } from './tables.js'
 
 /** A `startAt` in the past becomes `now`, since earlier activity is not kept. */
 function normalizeEvent(input: EventInput, now: Date): EventInput {
-  if (input.endAt <= input.startAt)
+  if (input.endAt <= input.startAt) {
     throw new ApiError(422, 'event_end_before_start', 'endAt must be after startAt.')
-  if (input.endAt <= now)
+  }
+  if (input.endAt <= now) {
     throw new ApiError(422, 'event_end_in_past', 'endAt must be in the future.')
+  }
   const prizes = input.prizes.toSorted((first, second) => first.rank - second.rank)
   const duplicate = prizes.find((tier, index) => tier.rank === prizes[index - 1]?.rank)
   if (duplicate) {

@@ -65,8 +65,9 @@ export async function rankInsights(
   const { findings, sharePct } = measureConcentration(creators)
   await forEachInChunks(creators, ({ creatorId, hasLeft, current, previous }) => {
     if (hasLeft) return
-    for (const finding of detectInsights(current, previous, periods))
+    for (const finding of detectInsights(current, previous, periods)) {
       findings.push({ ...finding, creatorId })
+    }
   })
   const lists = INSIGHT_KINDS.map((kind) => ({ kind, entries: rankKind(findings, kind) })).filter(
     ({ entries }) => entries.length > 0,

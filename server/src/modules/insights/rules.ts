@@ -54,15 +54,19 @@ function detectNearLevel(performance: Performance, period: Period & Terms): Find
     { missing: liveMinutes, required: level.minHours * 60 },
     { missing: validDays, required: level.minValidDays },
   ].filter(({ missing }) => missing > 0)
-  if (gaps.some(({ missing, required }) => missing > Math.ceil((required * NEAR_LEVEL_PCT) / 100)))
+  if (
+    gaps.some(({ missing, required }) => missing > Math.ceil((required * NEAR_LEVEL_PCT) / 100))
+  ) {
     return undefined
+  }
   const largestGap = Math.max(...gaps.map(({ missing, required }) => missing / required))
   return { insight: { kind: 'near_level', ...details }, priority: -largestGap }
 }
 
 function detectOnPace(performance: Performance, period: Period & Terms): Finding | undefined {
-  if (countRemainingDays(period) <= 0 || period.coveredDayCount < MIN_COVERED_DAY_COUNT)
+  if (countRemainingDays(period) <= 0 || period.coveredDayCount < MIN_COVERED_DAY_COUNT) {
     return undefined
+  }
   const dayCount = countDaysInMonth(period.month)
   const projectValue = (value: number): number =>
     Math.floor((value * dayCount) / period.coveredDayCount)
@@ -73,8 +77,9 @@ function detectOnPace(performance: Performance, period: Period & Terms): Finding
   }
   const { levelReached } = calculateEarnings(projection, period, 0n)
   const level = period.levels.find(({ level }) => level === levelReached)
-  if (!level || levelReached === calculateEarnings(performance, period, 0n).levelReached)
+  if (!level || levelReached === calculateEarnings(performance, period, 0n).levelReached) {
     return undefined
+  }
   const projectedDiamonds = projection.diamonds
   return {
     insight: { kind: 'on_pace', ...describeLevel(performance, level), projectedDiamonds },

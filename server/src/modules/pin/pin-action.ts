@@ -40,8 +40,9 @@ async function attemptAction(context: Context, action: Action): Promise<Outcome>
   try {
     return { status: 200, body: await runInTransaction(context, action) }
   } catch (error) {
-    if (error instanceof ApiError && error.status < 500)
+    if (error instanceof ApiError && error.status < 500) {
       return { status: error.status, body: error.toBody() }
+    }
     throw error
   }
 }

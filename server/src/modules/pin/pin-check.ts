@@ -76,8 +76,9 @@ export async function runWithCorrectPin<Result>(
     if (account.pinLockedUntil && account.pinLockedUntil > context.clock.now()) {
       return createLockedError(context, account.pinLockedUntil)
     }
-    if (!(await verifyPin(account.pinHash, pin, context.config.PIN_PEPPER)))
+    if (!(await verifyPin(account.pinHash, pin, context.config.PIN_PEPPER))) {
       return recordFailure(context, session, account)
+    }
     await updateAccount(context, account.id, CLEARED_PIN_FAILURES)
     return work(context)
   })

@@ -27,10 +27,11 @@ export async function getDiamondRate(context: Context, month: Month): Promise<nu
     .where(lte(diamondRates.month, month))
     .orderBy(desc(diamondRates.month))
     .limit(1)
-  if (!rate)
+  if (!rate) {
     throw new ApiError(422, 'rate_missing', `The platform has set no diamond rate for ${month}.`, {
       month,
     })
+  }
   return rate.scaledRate
 }
 

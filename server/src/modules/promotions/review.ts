@@ -38,9 +38,9 @@ async function applyOutcome(
       { type: 'promotion_refund', amountIdr: promotion.costIdr, refId: id, label: promotion.title },
     ])
   }
-  if (outcome.status === 'cancelled')
+  if (outcome.status === 'cancelled') {
     await enqueueWebhooks(context, promotionCancelledWebhook, [promotion])
-  else await notifyDecision(context, promotion, outcome)
+  } else await notifyDecision(context, promotion, outcome)
 }
 
 /** The first outcome is final. Repeating it changes nothing, and another one is refused. */

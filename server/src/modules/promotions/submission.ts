@@ -19,8 +19,9 @@ export async function quotePromotion(
 ): Promise<z.input<typeof quoteOutput>> {
   const dayPriceIdr = (await getPrices(context)).promotionDayPriceIdr
   const costIdr = dayPriceIdr * BigInt(days)
-  if (costIdr > MAX_AMOUNT_IDR)
+  if (costIdr > MAX_AMOUNT_IDR) {
     throw new ApiError(422, 'amount_too_large', 'The cost exceeds Rp 10^15.')
+  }
   const shortfallIdr = maxAmount(0n, costIdr - (await getBalance(context, agencyId)))
   return { days, dayPriceIdr, costIdr, shortfallIdr }
 }
@@ -33,11 +34,13 @@ export async function submitPromotion(
 ): Promise<PromotionView> {
   await lockWallet(context, agencyId)
   const image = await getBannerImage(context, agencyId, input.imageId)
-  if (image.status !== 'ready')
+  if (image.status !== 'ready') {
     throw new ApiError(409, 'image_not_ready', `The image's status is ${image.status}.`)
+  }
   const { costIdr } = await quotePromotion(context, agencyId, input.days)
-  if (costIdr !== input.costIdr)
+  if (costIdr !== input.costIdr) {
     throw new ApiError(409, 'promotion_price_changed', `The cost is now ${costIdr}.`, { costIdr })
+  }
 
   const rows = await context.db
     .insert(promotions)

@@ -41,8 +41,9 @@ export async function calculateImport(
   const { terms, choice } = await selectTerms(context, report, previousRecap)
   const requiresValidDays = terms.levels.some((level) => level.minValidDays > 0)
   const missingFields = [...layout.missingFields]
-  if (requiresValidDays && layout.mapping.columns.validDays === null)
+  if (requiresValidDays && layout.mapping.columns.validDays === null) {
     missingFields.push('validDays')
+  }
 
   const creatorIndex = await loadCreatorIndex(context, agencyId)
   const rules = { dayCount: countDaysInMonth(month), requiresValidDays }

@@ -51,11 +51,13 @@ async function compareNets(context: Context, recap: Recap, rows: RecapRow[]): Pr
   await forEachInChunks(rows, ({ creatorId, netIdr }) => {
     const previousNetIdr = previousNets.get(creatorId) ?? null
     previousNets.delete(creatorId)
-    if (previousNetIdr !== netIdr)
+    if (previousNetIdr !== netIdr) {
       changes.push({ creatorId, previousNetIdr, netIdr, overpaidIdr: 0n })
+    }
   })
-  for (const [creatorId, previousNetIdr] of previousNets)
+  for (const [creatorId, previousNetIdr] of previousNets) {
     changes.push({ creatorId, previousNetIdr, netIdr: null, overpaidIdr: 0n })
+  }
   return changes
 }
 

@@ -25,8 +25,9 @@ const AUDIT_ACTIONS_BY_ORIGIN = {
 } as const
 
 function findRefusal({ month, summary }: ReportImport, input: Confirmation): ApiError | undefined {
-  if (input.digest !== undefined && input.digest !== summary.digest)
+  if (input.digest !== undefined && input.digest !== summary.digest) {
     return new ApiError(409, 'preview_changed', 'The result has changed since this preview.')
+  }
   if (summary.blocker === 'columns_missing') {
     const message = `No column is mapped to: ${summary.missingFields.join(', ')}.`
     return new ApiError(422, summary.blocker, message, { fields: summary.missingFields })
@@ -35,8 +36,9 @@ function findRefusal({ month, summary }: ReportImport, input: Confirmation): Api
     const message = `A provisional report cannot replace the full report of ${month}.`
     return new ApiError(409, summary.blocker, message, { month })
   }
-  if (summary.replacement && !input.replaceExisting)
+  if (summary.replacement && !input.replaceExisting) {
     return new ApiError(409, 'report_exists', `${month} already has a report.`, { month })
+  }
   if (summary.blocker) return new ApiError(422, summary.blocker, 'The file has no usable row.')
   return undefined
 }

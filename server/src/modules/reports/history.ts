@@ -102,8 +102,9 @@ export async function previewRestore(
   id: string,
 ): Promise<ReportImport> {
   const source = await getImport(context, session.agencyId, id)
-  if (source.status !== 'calculated')
+  if (source.status !== 'calculated') {
     throw new ApiError(404, 'not_found', 'The report has not been confirmed.')
+  }
   return copyToPreview(context, source, 'restore', session.timeZone)
 }
 

@@ -46,8 +46,9 @@ export function planIdentityUpdates(
     if (handle && handle !== formerHandle) {
       const update = { creatorId, handle, formerHandle }
       if (allowsRenames && match.method === 'externalId') updates.renames.push(update)
-      else if (!index.byHandle.has(handle) && !index.byAlias.has(handle))
+      else if (!index.byHandle.has(handle) && !index.byAlias.has(handle)) {
         updates.aliases.push(update)
+      }
     }
     if (!externalId || match.creator.externalId) continue
     if (index.byExternalId.has(externalId) || claimedExternalIds.has(externalId)) continue

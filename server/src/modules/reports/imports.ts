@@ -65,8 +65,9 @@ export async function savePreview(
     .onConflictDoUpdate({ target: reportImports.id, set: fields })
     .returning()
   await saveRows(context, settings.id, calculation.checkedRows)
-  if (summary.digest !== settings.summary?.digest)
+  if (summary.digest !== settings.summary?.digest) {
     await saveNetChanges(context, settings.id, calculation.changes)
+  }
   return { report: getFirstRow(reports), calculation }
 }
 

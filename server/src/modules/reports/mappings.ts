@@ -36,6 +36,7 @@ export function assertMappingFits({ columns }: ColumnMapping, headers: string[])
     const message = `mapping.columns: expected indexes below ${headers.length}`
     throw new ApiError(400, 'invalid_request', message)
   }
-  if (new Set(indexes).size < indexes.length)
+  if (new Set(indexes).size < indexes.length) {
     throw new ApiError(422, 'column_reused', 'A column can feed only one field.')
+  }
 }

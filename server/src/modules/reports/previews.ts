@@ -86,8 +86,9 @@ export async function updatePreview(
 
   return runInTransaction(context, async (context) => {
     const report = await lockPreview(context, agencyId, id)
-    if (input.month && input.month !== report.month && report.origin !== 'upload')
+    if (input.month && input.month !== report.month && report.origin !== 'upload') {
       throw new ApiError(400, 'invalid_request', `month: a ${report.origin} keeps its month`)
+    }
 
     const { rows: parsedRows, ...layout } = parsedReport ?? { ...report.layout, rows: undefined }
     if (parsedRows) {

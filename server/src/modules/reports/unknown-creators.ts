@@ -75,8 +75,9 @@ export function addUnknownCreators(
       row,
       match: matchRow(row, index),
     }))
-    for (const chunk of splitIntoChunks(listUnknownCreators(matchedRows)))
+    for (const chunk of splitIntoChunks(listUnknownCreators(matchedRows))) {
       await insertCreators(context, agencyId, chunk)
+    }
     await invalidateCreatorCounts(context, agencyId)
     return (await savePreview(context, report, rows, timeZone)).report
   })

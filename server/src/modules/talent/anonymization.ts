@@ -8,8 +8,9 @@ export function maskContact(contact: string): string {
   const separatorIndex = contact.lastIndexOf('@')
   if (separatorIndex > 0) return `${maskHandle(contact.slice(0, separatorIndex))}@***`
   const digits = contact.replace(/[\s().-]/g, '')
-  if (!/^\+?\d+$/.test(digits) || digits.length < MIN_PARTIAL_MASK_DIGIT_COUNT)
+  if (!/^\+?\d+$/.test(digits) || digits.length < MIN_PARTIAL_MASK_DIGIT_COUNT) {
     return maskHandle(contact)
+  }
   return `${digits.slice(0, 4)}***${digits.slice(-2)}`
 }
 

@@ -12,12 +12,13 @@ const CHECKOUT_TIMEOUT_MS = 10_000
 const checkoutResponseSchema = z.object({ checkoutUrl: z.url({ protocol: /^https?$/ }) })
 
 export function requireCheckoutEndpoint(config: Config): string {
-  if (!config.PLATFORM_CHECKOUT_URL)
+  if (!config.PLATFORM_CHECKOUT_URL) {
     throw new ApiError(
       503,
       'checkout_not_configured',
       'PLATFORM_CHECKOUT_URL is not set on this server.',
     )
+  }
   return config.PLATFORM_CHECKOUT_URL
 }
 

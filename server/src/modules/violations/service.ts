@@ -56,14 +56,16 @@ export async function attachDeduction(
 ): Promise<NamedViolation> {
   await lockWallet(context, agencyId)
   const violation = await getViolation(context, agencyId, id)
-  if (violation.deductionIdr > 0n)
+  if (violation.deductionIdr > 0n) {
     throw new ApiError(409, 'deduction_exists', 'The violation already has a deduction.')
+  }
   const { month } = violation
   const recap = await findRecap(context, agencyId, month)
-  if (!recap)
+  if (!recap) {
     throw new ApiError(409, 'deduction_needs_recap', `${month} has no recap to deduct from.`, {
       month,
     })
+  }
   return deductFromBonus(context, recap, violation, deductionIdr)
 }
 
@@ -75,8 +77,9 @@ export async function reverseDeduction(
 ): Promise<NamedViolation> {
   await lockWallet(context, agencyId)
   const violation = await getViolation(context, agencyId, id)
-  if (violation.deductionIdr === 0n)
+  if (violation.deductionIdr === 0n) {
     throw new ApiError(409, 'deduction_missing', 'The violation has no deduction.')
+  }
   if (violation.reversedAt) return violation
   const reversedAt = context.clock.now()
   await context.db.update(violations).set({ reversedAt }).where(eq(violations.id, id))

@@ -49,8 +49,9 @@ async function changeBalance(context: Context, agencyId: string, changeIdr: bigi
       shortfallIdr: -newBalanceIdr,
     })
   }
-  if (newBalanceIdr > MAX_AMOUNT_IDR)
+  if (newBalanceIdr > MAX_AMOUNT_IDR) {
     throw new ApiError(422, 'amount_too_large', 'The balance would exceed Rp 10^15.')
+  }
   await context.db
     .update(wallets)
     .set({ balanceIdr: newBalanceIdr })
@@ -111,6 +112,7 @@ export async function settleTopup(
       ),
     )
     .returning()
-  if (changed?.status === 'success')
+  if (changed?.status === 'success') {
     await changeBalance(context, changed.agencyId, changed.amountIdr)
+  }
 }

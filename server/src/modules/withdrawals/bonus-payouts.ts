@@ -115,12 +115,14 @@ export async function payBonuses(
     throw new ApiError(409, 'month_not_withdrawable', message, { month })
   }
   const { payouts, totalIdr } = await planPayouts(context, recap)
-  if (totalIdr === 0n)
+  if (totalIdr === 0n) {
     throw new ApiError(409, 'no_bonus_to_pay', `No bonus of ${month} is left to pay.`, { month })
-  if (totalIdr !== authorisedTotalIdr)
+  }
+  if (totalIdr !== authorisedTotalIdr) {
     throw new ApiError(409, 'bonus_total_changed', 'totalIdr is not the current total.', {
       totalIdr,
     })
+  }
   if (totalIdr > balanceIdr) {
     throw new ApiError(409, 'insufficient_balance', 'The balance does not cover the bonuses.', {
       balanceIdr,

@@ -19,8 +19,9 @@ function findRefusal(
   availableNetIdr: bigint,
   balanceIdr: bigint,
 ): Refusal | null {
-  if (status === 'rejected')
+  if (status === 'rejected') {
     return { code: 'withdrawal_rejected', message: 'The withdrawal was already rejected.' }
+  }
   if (status !== 'pending') return null
   if (amountIdr > availableNetIdr) {
     const message = "The amount exceeds the creator's available net."
@@ -48,8 +49,9 @@ async function getBatch(
     eq(withdrawals.agencyId, agencyId),
     inArray(withdrawals.id, ids),
   ).orderBy(withdrawals.requestedAt, withdrawals.id)
-  if (batch.length < new Set(ids).size)
+  if (batch.length < new Set(ids).size) {
     throw new ApiError(404, 'not_found', 'The withdrawal does not exist.')
+  }
   return batch
 }
 
@@ -112,8 +114,9 @@ export async function rejectWithdrawal(
   await lockWallet(context, agencyId)
   const withdrawal = await getWithdrawal(context, agencyId, id)
   if (withdrawal.status === 'rejected') return withdrawal
-  if (withdrawal.status !== 'pending')
+  if (withdrawal.status !== 'pending') {
     throw new ApiError(409, 'withdrawal_approved', 'The withdrawal was already approved.')
+  }
   const rejection = { status: 'rejected', reason, decidedAt: context.clock.now() } as const
   await context.db.update(withdrawals).set(rejection).where(eq(withdrawals.id, id))
   return { ...withdrawal, ...rejection }

@@ -48,12 +48,13 @@ export const AssistantReply = memo(function AssistantReply(props: Props) {
       <ReplyStatus {...props} message={message} />
     </>
   )
-  if (role === 'summary')
+  if (role === 'summary') {
     return (
       <ActionPointsCard markdown={status === 'complete' ? text : undefined}>
         {content}
       </ActionPointsCard>
     )
+  }
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-2">

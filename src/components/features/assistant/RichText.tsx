@@ -26,8 +26,9 @@ function createRules(openUrl: (url: string) => unknown): RenderRules {
     ),
     // The library's bullet on iOS is a barely visible middle dot.
     list_item(node, children, parents, styles, textStyle) {
-      if (parents[0]?.type !== 'bullet_list')
+      if (parents[0]?.type !== 'bullet_list') {
         return renderRules.list_item?.(node, children, parents.slice(0, 1), styles, textStyle)
+      }
       return (
         <View key={node.key} className="flex-row">
           <Text aria-hidden style={[textStyle, styles.bullet_list_icon]}>

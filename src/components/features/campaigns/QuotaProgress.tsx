@@ -13,8 +13,9 @@ export function describeQuota({ status, approvedCount, quota }: Campaign, t: TFu
 }
 
 export function describeSchedule(campaign: Campaign, t: TFunction): string {
-  if (campaign.status === 'closed')
+  if (campaign.status === 'closed') {
     return t('campaigns.progress.closed', { date: formatDate(campaign.statusChangedAt) })
+  }
   const hasEnded = campaign.status === 'published' && !campaign.isAcceptingSubmissions
   return t(hasEnded ? 'campaigns.progress.ended' : 'campaigns.progress.ends', {
     date: formatDate(campaign.deadline),

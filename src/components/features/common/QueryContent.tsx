@@ -25,7 +25,7 @@ export function QueryContent<Data>({ query, skeleton, children }: Props<Data>) {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
   if (query.data !== undefined) return children(query.data)
-  if (isOffline)
+  if (isOffline) {
     return (
       <EmptyState
         icon="wifi-off"
@@ -34,12 +34,14 @@ export function QueryContent<Data>({ query, skeleton, children }: Props<Data>) {
         description={t('common.offline.description')}
       />
     )
-  if (!query.error)
+  }
+  if (!query.error) {
     return (
       <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
         {skeleton}
       </View>
     )
+  }
   if (toApiError(query.error).code === 'not_found') {
     return (
       <EmptyState

@@ -31,8 +31,9 @@ export const eventFormSchema = z
     if (endAt <= startAt) addIssue(['endAt'], i18next.t('events.errors.event_end_before_start'))
     else if (endAt <= new Date()) addIssue(['endAt'], i18next.t('events.errors.event_end_in_past'))
     prizes.forEach(({ rank }, index) => {
-      if (prizes.findIndex((tier) => tier.rank === rank) < index)
+      if (prizes.findIndex((tier) => tier.rank === rank) < index) {
         addIssue(['prizes', index, 'rank'], i18next.t('events.form.rankTaken'))
+      }
     })
   })
   .transform((values): EventInput => ({

@@ -19,8 +19,9 @@ export function InsightChips({ value, onChange }: Props) {
     }
   })
   // The selected filter stays visible when it has no creators, so that it can be cleared.
-  if (selectedKind && !options.some((option) => option.value === selectedKind))
+  if (selectedKind && !options.some((option) => option.value === selectedKind)) {
     options.unshift({ value: selectedKind, label: t(`insights.kinds.${selectedKind}.label`) })
+  }
   if (options.length === 0) return null
   return (
     <ChipGroup

@@ -50,8 +50,9 @@ export function LevelProgressCard({ detail }: Props) {
   const { t } = useTranslation()
   const { nextLevel } = detail
   if (detail.terms.levels.length === 0) return <UnappliedLevelsNotice month={detail.month} />
-  if (!nextLevel)
+  if (!nextLevel) {
     return <Notice tone="success" icon="award" message={t('recaps.progress.topLevel')} />
+  }
 
   const metrics: Metric[] = ['diamonds', 'liveMinutes']
   if (nextLevel.minValidDays > 0) metrics.push('validDays')

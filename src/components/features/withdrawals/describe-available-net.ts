@@ -5,8 +5,9 @@ import { exceedsAvailableNet } from '@/lib/withdrawals'
 /** Words the available net, or why it does not cover the request. */
 export function describeAvailableNet(withdrawal: WithdrawalWithNet): string {
   const { availableNetIdr } = withdrawal
-  if (availableNetIdr < 0)
+  if (availableNetIdr < 0) {
     return i18next.t('withdrawals.net.overpaid', { overpaidIdr: -availableNetIdr })
+  }
   return i18next.t(
     `withdrawals.net.${exceedsAvailableNet(withdrawal) ? 'exceeded' : 'available'}`,
     { availableNetIdr },

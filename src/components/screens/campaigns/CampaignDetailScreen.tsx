@@ -11,10 +11,11 @@ export function CampaignDetailScreen({ route }: ScreenProps<'CampaignDetail'>) {
   const query = useCampaign(route.params.id)
   const campaign = query.data
   if (campaign?.status === 'draft') return <CampaignEditor key={campaign.id} draft={campaign} />
-  if (campaign)
+  if (campaign) {
     return (
       <CampaignReview key={`${campaign.id}:${campaign.status}`} campaign={campaign} query={query} />
     )
+  }
   return (
     <PendingScreen
       title={t('campaigns.detail.title')}

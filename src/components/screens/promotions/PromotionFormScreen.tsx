@@ -45,8 +45,9 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
   }
 
   const submitForm = handleSubmit((values) => {
-    if (banner.image && quote)
+    if (banner.image && quote) {
       submission.submit({ ...values, imageId: banner.image.id, costIdr: quote.costIdr })
+    }
   })
 
   return (

@@ -25,8 +25,9 @@ export function ColumnMappingForm({ report, onSaved }: Props) {
     REQUIRED_FIELDS.includes(field) || report.missingFields.includes(field)
 
   function findError(field: ReportField, { columns }: ColumnMapping): string | undefined {
-    if (columns[field] === null)
+    if (columns[field] === null) {
       return isRequired(field) ? t('reports.mapping.required') : undefined
+    }
     const useCount = Object.values(columns).filter((index) => index === columns[field]).length
     return useCount > 1 ? t('reports.errors.column_reused') : undefined
   }

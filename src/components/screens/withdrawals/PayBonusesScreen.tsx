@@ -23,8 +23,9 @@ function PaymentFooter({ month, preview }: { month: string; preview: BonusPrevie
   const { t } = useTranslation()
   const payment = usePayBonuses(month, closeForm)
   const { totalIdr, balanceIdr, shortfallIdr } = preview
-  if (totalIdr === 0)
+  if (totalIdr === 0) {
     return <Notice tone="success" message={t('withdrawals.errors.no_bonus_to_pay', { month })} />
+  }
   return (
     <>
       {shortfallIdr > 0 ? (
