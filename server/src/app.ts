@@ -1,11 +1,10 @@
 import express, { type Express, type RequestHandler } from 'express'
 import helmet from 'helmet'
-import { pinoHttp } from 'pino-http'
 import type { Context } from './context.js'
 import { createErrorHandler } from './http/error-handler.js'
 import { ApiError } from './http/errors.js'
 import { routes } from './modules/index.js'
-import { measureRequest } from './modules/operations/metrics.js'
+import { createRequestObserver } from './modules/operations/request-observer.js'
 
 /** `middleware` runs before every route. */
 export function createApp(context: Context, middleware: RequestHandler[] = []): Express {
@@ -13,15 +12,7 @@ export function createApp(context: Context, middleware: RequestHandler[] = []): 
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT)
   app.set('etag', false)
   app.use(
-    pinoHttp({
-      logger: context.logger,
-      wrapSerializers: false,
-      serializers: {
-        req: (request: express.Request) => ({ method: request.method, path: request.path }),
-        res: (response: express.Response) => ({ status: response.statusCode }),
-      },
-    }),
-    measureRequest,
+    createRequestObserver(context.logger),
     helmet(),
     ...middleware,
     express.json({ limit: '256kb' }),

@@ -1,10 +1,9 @@
 import { sql } from 'drizzle-orm'
-import type { RequestHandler } from 'express'
 import { Gauge, Histogram, register } from 'prom-client'
 import type { Context } from '../../context.js'
 import { getFirstRow } from '../../db/rows.js'
 
-const requestDuration = new Histogram({
+export const requestDuration = new Histogram({
   name: 'http_request_duration_seconds',
   help: 'Duration of HTTP requests',
   labelNames: ['method', 'route', 'status'],
@@ -22,19 +21,6 @@ const queuedJobs = new Gauge({
   help: 'Jobs of all processes',
   labelNames: ['state'],
 })
-
-/** Labels by route pattern, never by path, so that ids create no new series. */
-export const measureRequest: RequestHandler = (request, response, next) => {
-  const stopTimer = requestDuration.startTimer()
-  response.once('finish', () =>
-    stopTimer({
-      method: request.method,
-      route: request.route?.path ?? 'unknown',
-      status: response.statusCode,
-    }),
-  )
-  next()
-}
 
 export async function renderMetrics({ db, pool }: Context): Promise<string> {
   const { rows } = await db.execute<Record<string, number>>(sql`
