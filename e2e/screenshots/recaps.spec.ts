@@ -50,7 +50,7 @@ test('creators-states', async ({ app, page, demoOwner }) => {
 
 test('creator-profile-states', async ({ app, page, backend, demoOwner }) => {
   await app.openAs(demoOwner, `/creators/${await getCreatorId(backend, demoOwner)}`)
-  await app.getButton(/^Add a violation/).scrollIntoViewIfNeeded()
+  await app.getButton(/^Add violation/).scrollIntoViewIfNeeded()
   await saveScreenshot(page, 'creator-profile-manage')
   await app.getButton(/^Mark inactive/).click()
   await saveScreenshot(page, 'creator-profile-mark-inactive')

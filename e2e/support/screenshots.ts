@@ -4,7 +4,7 @@ import type { Account, Backend } from './backend'
 import { expect, test } from './fixtures'
 
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
-  await expect(page.getByRole('heading').first()).toBeVisible()
+  await expect(page.getByRole('heading').or(page.getByRole('menu')).first()).toBeVisible()
   await expect(page.getByRole('progressbar', { name: /^(Loading|Memuat)$/ })).toHaveCount(0)
   await page.waitForTimeout(500)
   await page.waitForFunction(() => [...document.images].every((image) => image.complete))
