@@ -33,9 +33,8 @@ const PIN_ROUTES = [
   'post /promotions',
 ]
 
-/** Valid for violations and top-ups, which read the body before they ask for the PIN. */
-const BODY = {
-  amountIdr: 1_000_000,
+/** `POST /violations` needs the PIN only with a deduction. Other routes refuse before reading it. */
+const DEDUCTION = {
   creatorId: randomUUID(),
   month: '2026-12',
   category: 'other',
@@ -89,7 +88,7 @@ describe('PIN actions', () => {
   })
 
   test.each(PIN_ROUTES)('%s refuses a request without a PIN token', async (name) => {
-    const response = await sendRequest(await createTestAgency(server), name, BODY).set(
+    const response = await sendRequest(await createTestAgency(server), name, DEDUCTION).set(
       'Idempotency-Key',
       randomUUID(),
     )

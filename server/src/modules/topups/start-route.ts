@@ -20,11 +20,11 @@ export const postTopup: Route = {
   response: startedTopupOutput,
   async serve(context, request, response) {
     const session = await requireSession(context, request)
-    const { amountIdr } = parseInput<undefined, undefined, typeof topupInput>(
-      postTopup,
-      request,
-    ).body
     const outcome = await runPinAction(context, session, request, async (context) => {
+      const { amountIdr } = parseInput<undefined, undefined, typeof topupInput>(
+        postTopup,
+        request,
+      ).body
       requireCheckoutEndpoint(context.config)
       await recordAuditEntry(context, session, { action: 'topup_started', amountIdr })
       return { id: await createTopup(context, session.agencyId, amountIdr) }
