@@ -1,16 +1,7 @@
-import type { Account, Backend } from '../support/backend'
 import { expect, test } from '../support/fixtures'
 import { captureScreen, saveScreenshot } from '../support/screenshots'
 
-async function getThreadPath(backend: Backend, owner: Account): Promise<string> {
-  const { items } = await backend.callAsOwner(owner, 'GET', '/ai/threads')
-  return `/assistant?threadId=${items[0].id}`
-}
-
 captureScreen('bonus-levels', '/bonus-levels')
-captureScreen('assistant', '/assistant', { hasNoEmptyState: true })
-captureScreen('assistant-chat', getThreadPath, { hasNoEmptyState: true })
-captureScreen('assistant-chats', '/assistant/chats')
 captureScreen('insight-list', '/creators?insight=near_level')
 
 test('insight-on_pace', async ({ app, page, backend }) => {
@@ -72,29 +63,4 @@ test('pin-sheet', async ({ app, page, backend }) => {
   await app.enterPin('000000')
   await expect(app.getText(/^PIN entry is locked/)).toBeVisible()
   await saveScreenshot(page, 'pin-sheet-locked')
-})
-
-test('assistant-replies', async ({ app, page, backend }) => {
-  await app.openAs(await backend.createAgency(), '/assistant')
-  await app.getField('Ask about your agency').fill('Which campaign? #interrupt')
-  await app.getButton('Send').click()
-  await expect(app.getButton('Try again')).toBeVisible()
-  await saveScreenshot(page, 'assistant-failed')
-  await app.getField('Ask about your agency').fill('Who should I recruit? #slow')
-  await app.getButton('Send').click()
-  await expect(app.getText(/Invite five/)).toBeVisible()
-  await saveScreenshot(page, 'assistant-generating')
-  await app.getButton('Stop').click()
-  await app.getButton('Past chats').click()
-  await app.getButton(/^Delete “/).click()
-  await saveScreenshot(page, 'assistant-delete')
-})
-
-test('assistant-not-configured', async ({ app, page, backend, demoOwner }) => {
-  await page.route(`${backend.addresses.apiUrl}/ai/status`, (route) =>
-    route.fulfill({ json: { isConfigured: false } }),
-  )
-  await app.openAs(demoOwner, '/assistant')
-  await expect(app.getText(/^Top five bring/)).toBeVisible()
-  await saveScreenshot(page, 'assistant-not-configured')
 })
