@@ -17,6 +17,19 @@ const VIOLATION_QUERIES = {
     group by withdrawals.id
     having coalesce(sum(transactions.amount_idr), 0) <>
       case when withdrawals.status in ('approved', 'paid') then -withdrawals.amount_idr else 0 end`,
+  'a stored owed amount equals the sum of the positive available nets': sql`
+    select agency_id from owed_snapshots
+    where owed_idr <> (
+      select coalesce(sum(greatest(0, (
+        select coalesce(sum(creator_months.net_idr), 0)
+        from creator_months join recaps using (agency_id, month)
+        where creator_id = creators.id and not is_provisional and not is_paid_externally
+      ) - (
+        select coalesce(sum(amount_idr), 0) from withdrawals
+        where creator_id = creators.id and status in ('approved', 'paid')
+      ))), 0)
+      from creators where agency_id = owed_snapshots.agency_id
+    )`,
   "a recap's totals equal the sums of its rows": sql`
     select agency_id, month from recaps
     where (creator_count, diamonds, royalty_idr, commission_idr, bonus_idr, deduction_idr, net_idr) <> (

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { expect, vi } from 'vitest'
-import { runInTransaction } from '../../src/context.js'
+import { runInTransaction, type Context } from '../../src/context.js'
 import { lockWallet } from '../../src/modules/wallet/ledger.js'
 import type { TestServer } from './test-server.js'
 
@@ -10,18 +10,17 @@ async function countBlockedConnections(server: TestServer): Promise<number> {
   return rows.length
 }
 
-/**
- * Holds the agency's wallet lock until all `operations`, started in order, are blocked.
- * An operation that reads before it locks then acts on stale data on every run.
- */
-export async function runContended<Result>(
+type Operation<Result> = () => PromiseLike<Result>
+
+/** Keeps the transaction of `prepare` open until all `operations`, started in order, are blocked. */
+export async function runDuringTransaction<Result>(
   server: TestServer,
-  agencyId: string,
-  operations: (() => PromiseLike<Result>)[],
+  prepare: (context: Context) => Promise<unknown>,
+  operations: Operation<Result>[],
 ): Promise<Result[]> {
   const results: Promise<Result>[] = []
   await runInTransaction(server.context, async (context) => {
-    await lockWallet(context, agencyId)
+    await prepare(context)
     for (const startOperation of operations) {
       results.push(Promise.resolve(startOperation()))
       await vi.waitFor(
@@ -31,4 +30,29 @@ export async function runContended<Result>(
     }
   })
   return Promise.all(results)
+}
+
+/**
+ * Holds the agency's wallet lock until all `operations`, started in order, are blocked.
+ * An operation that reads before it locks then acts on stale data on every run.
+ */
+export function runContended<Result>(
+  server: TestServer,
+  agencyId: string,
+  operations: Operation<Result>[],
+): Promise<Result[]> {
+  return runDuringTransaction(server, (context) => lockWallet(context, agencyId), operations)
+}
+
+/**
+ * Blocks the first of `operations` at its audit entry, after its writes and before its commit, and
+ * starts the others meanwhile. One that takes no wallet lock then acts on stale data on every run.
+ * The first operation must be one that succeeds, because a refusal writes no audit entry.
+ */
+export function runOverlapping<Result>(
+  server: TestServer,
+  operations: Operation<Result>[],
+): Promise<Result[]> {
+  const lockAuditLog = ({ db }: Context) => db.execute(sql`lock table audit_entries in share mode`)
+  return runDuringTransaction(server, lockAuditLog, operations)
 }

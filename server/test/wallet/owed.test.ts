@@ -1,5 +1,8 @@
 import fc from 'fast-check'
 import { expect, it } from 'vitest'
+import { setPaidMark } from '../../src/modules/reports/paid-mark.js'
+import { approveWithdrawals } from '../../src/modules/withdrawals/decisions.js'
+import { runDuringTransaction } from '../support/lock-contention.js'
 import {
   createPayoutAgency,
   LEVEL_1_FIGURES,
@@ -34,6 +37,27 @@ it('is not lowered by an overpaid creator, nor raised in full by their failed tr
   expect(await readOwedAmount(agency)).toBe(NET_IDR)
   await agency.reportTransfer(id, 'failed')
   expect(await readOwedAmount(agency)).toBe(NET_IDR + 60_000)
+})
+
+it('includes a paid mark that commits during its calculation', async () => {
+  const agency = await createPayoutAgency(server)
+  const owedAmounts = await runDuringTransaction(
+    server,
+    (context) => setPaidMark(context, agency.id, MONTH, true),
+    [() => readOwedAmount(agency)],
+  )
+  expect(owedAmounts).toEqual([0])
+})
+
+it('includes an approval that commits during concurrent calculations', async () => {
+  const agency = await createPayoutAgency(server)
+  const id = await agency.requestWithdrawal(NET_IDR)
+  const owedAmounts = await runDuringTransaction(
+    server,
+    (context) => approveWithdrawals(context, agency.id, [id]),
+    [() => readOwedAmount(agency), () => readOwedAmount(agency)],
+  )
+  expect(owedAmounts).toEqual([NET_IDR, NET_IDR])
 })
 
 it('equals the sum of the positive available nets after every operation', async () => {

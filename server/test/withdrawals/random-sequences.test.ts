@@ -43,7 +43,10 @@ async function createScenario(seed: number): Promise<Scenario> {
 
 async function expectAgreement({ agency, creators, model }: Scenario, step: string): Promise<void> {
   const availableNets = creators.map((_, index) => model.getAvailableNet(index))
-  expect((await agency.get('/wallet')).body.balanceIdr, step).toBe(model.balanceIdr)
+  expect((await agency.get('/wallet')).body, step).toEqual({
+    balanceIdr: model.balanceIdr,
+    owedIdr: availableNets.reduce((total, netIdr) => total + Math.max(0, netIdr), 0),
+  })
   for (const [creatorIndex, creator] of creators.entries()) {
     const { body } = await agency.get(`/creators/${creator.id}/withdrawals?limit=200`)
     const items = [...model.withdrawals]

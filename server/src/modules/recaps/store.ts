@@ -11,6 +11,7 @@ import type { Month } from '../../lib/months.js'
 import { getAgency } from '../agencies/service.js'
 import { getBonusLevels } from '../bonus-levels/service.js'
 import { getDiamondRate } from '../pricing/service.js'
+import { invalidateOwedAmount } from '../wallet/owed.js'
 import {
   sumTotals,
   type Earnings,
@@ -125,5 +126,6 @@ export async function saveRecap(
     .where(and(eq(creatorMonths.agencyId, recap.agencyId), eq(creatorMonths.month, recap.month)))
 
   for (const chunk of splitIntoChunks(rows)) await insertRows(context, recap, chunk)
+  await invalidateOwedAmount(context, recap.agencyId)
   await enqueueJobs(context, updateStatisticsJob, [undefined], { key: updateStatisticsJob.name })
 }

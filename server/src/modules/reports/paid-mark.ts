@@ -4,6 +4,7 @@ import { requireRow } from '../../http/errors.js'
 import type { Month } from '../../lib/months.js'
 import { recaps, type Recap } from '../recaps/tables.js'
 import { lockWallet } from '../wallet/ledger.js'
+import { invalidateOwedAmount } from '../wallet/owed.js'
 
 /** Call it in a transaction: the mark changes what creators may withdraw. */
 export async function setPaidMark(
@@ -18,5 +19,6 @@ export async function setPaidMark(
     .set({ isPaidExternally })
     .where(and(eq(recaps.agencyId, agencyId), eq(recaps.month, month)))
     .returning()
+  await invalidateOwedAmount(context, agencyId)
   return requireRow(rows, `recap of ${month}`)
 }

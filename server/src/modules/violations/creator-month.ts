@@ -3,6 +3,7 @@ import type { Context } from '../../context.js'
 import type { Month } from '../../lib/months.js'
 import { calculateEarnings } from '../recaps/calculation.js'
 import { creatorMonths, recaps, type CreatorMonth, type Recap } from '../recaps/tables.js'
+import { invalidateOwedAmount } from '../wallet/owed.js'
 import { violations } from './tables.js'
 
 function matchCreatorMonth(creatorId: string, month: Month): SQL | undefined {
@@ -62,4 +63,5 @@ export async function applyDeductions(
       netIdr: sql`${recaps.netIdr} + ${netIdr - row.netIdr}`,
     })
     .where(and(eq(recaps.agencyId, recap.agencyId), eq(recaps.month, recap.month)))
+  await invalidateOwedAmount(context, recap.agencyId)
 }

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm'
 import { bigserial, check, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
-import { amountColumn, idColumn, instantColumn, largeCountColumn } from '../../db/columns.js'
+import { amountColumn, idColumn, instantColumn } from '../../db/columns.js'
 import { agencyIdColumn } from '../agencies/tables.js'
 
 export const TRANSACTION_TYPES = [
@@ -53,20 +53,13 @@ export const transactions = pgTable(
     index('transactions_unsuccessful_index')
       .on(table.agencyId, table.createdAt, table.sequence)
       .where(sql`${table.status} <> 'success'`),
-    index('transactions_creator_payments_index')
-      .on(table.agencyId, table.sequence)
-      .where(sql`${table.type} in ('withdrawal', 'bonus_payout', 'withdrawal_reversal')`),
   ],
 )
 
 export type Transaction = typeof transactions.$inferSelect
 
-/** A cache of the amount owed to creators. `owed.ts` rebuilds a row that is stale or missing. */
+/** A cache of the amount owed to creators. `owed.ts` rebuilds a missing row on the next read. */
 export const owedSnapshots = pgTable('owed_snapshots', {
   agencyId: agencyIdColumn().primaryKey(),
   owedIdr: amountColumn().notNull(),
-  /** The row versions of the agency's recaps when `owedIdr` was calculated. */
-  recapVersions: text().notNull(),
-  /** The `sequence` of the last payment to or from a creator that `owedIdr` includes. */
-  lastSequence: largeCountColumn().notNull(),
 })

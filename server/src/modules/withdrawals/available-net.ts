@@ -1,4 +1,4 @@
-import { and, eq, inArray, sql, sum } from 'drizzle-orm'
+import { and, eq, inArray, sql, sum, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
 import { creatorMonths, recaps } from '../recaps/tables.js'
@@ -47,6 +47,24 @@ export async function getAvailableNets(
     availableNets.set(creatorId, (availableNets.get(creatorId) ?? 0n) + amountIdr)
   }
   return availableNets
+}
+
+/**
+ * Selects `creator_id` and `available_net_idr` for each creator of the agency who has a net or a
+ * debit. It has no join, so its plan does not depend on statistics that an import has outdated.
+ */
+export function selectAgencyNets(agencyId: string): SQL {
+  return sql`
+    select creator_id, sum(amount_idr) as available_net_idr from (
+      select creator_id, net_idr as amount_idr from ${creatorMonths}
+      where agency_id = ${agencyId} and month = any(array(
+        select month from ${recaps} where agency_id = ${agencyId} and ${isWithdrawableRecap}
+      ))
+      union all
+      select creator_id, -amount_idr from ${withdrawals}
+      where agency_id = ${agencyId} and ${isDebitedWithdrawal}
+    ) as amounts
+    group by creator_id`
 }
 
 /** Returns the ids of the agency's creators who have an approved or paid withdrawal. */

@@ -1,6 +1,8 @@
 import type { Context } from '../../context.js'
 import { enqueueWebhooks } from '../../integrations/webhooks.js'
+import { sumAmounts } from '../../lib/money.js'
 import { postTransactions } from '../wallet/ledger.js'
+import { reduceOwedAmount } from '../wallet/owed.js'
 import { withdrawalApprovedWebhook } from './messages.js'
 import type { NamedWithdrawal } from './queries.js'
 
@@ -9,7 +11,10 @@ export type WithdrawalDebit = Pick<
   'id' | 'agencyId' | 'creatorId' | 'displayName' | 'amountIdr' | 'bankLabel' | 'bonusMonth'
 >
 
-/** Debits newly approved withdrawals and queues their transfers, or refuses them all. */
+/**
+ * Debits newly approved withdrawals and queues their transfers, or refuses them all.
+ * The caller has checked that each creator's available net covers their `debits`.
+ */
 export async function debitWithdrawals(
   context: Context,
   agencyId: string,
@@ -25,5 +30,6 @@ export async function debitWithdrawals(
       label: displayName,
     })),
   )
+  await reduceOwedAmount(context, agencyId, sumAmounts(debits.map((debit) => debit.amountIdr)))
   await enqueueWebhooks(context, withdrawalApprovedWebhook, debits)
 }

@@ -6,6 +6,7 @@ import { emitToAgency } from '../../realtime/event.js'
 import { recordsChangedEvent } from '../../realtime/records-event.js'
 import { getCreatorOfAnyAgency } from '../creators/lookup.js'
 import { lockWallet, postTransactions } from '../wallet/ledger.js'
+import { invalidateOwedAmount } from '../wallet/owed.js'
 import { newWithdrawalEvent } from './messages.js'
 import { notifyOfFailure, notifyOfRequest } from './notifications.js'
 import { getWithdrawalOfAnyAgency, type NamedWithdrawal } from './queries.js'
@@ -60,6 +61,7 @@ export function saveTransferResult(
       await postTransactions(context, agencyId, [
         { type: 'withdrawal_reversal', amountIdr, refId: id, label },
       ])
+      await invalidateOwedAmount(context, agencyId)
       await notifyOfFailure(context, withdrawal)
     }
     emitToAgency(context, agencyId, recordsChangedEvent, { resource: 'withdrawals' })
