@@ -80,6 +80,14 @@ type PinDefinition<Params, Body, Output> = Definition<
     output: RouteOutput<NoInfer<Output>>,
     input: RouteInput<Params, undefined, Body>,
   ) => AuditRecord
+  /**
+   * For a call to another server, which must hold no lock. It runs after the commit and on every
+   * replay of a success, and its result is sent in place of `storedBody`.
+   */
+  afterCommit?: (
+    context: Context,
+    storedBody: z.output<NoInfer<Output>>,
+  ) => Promise<RouteOutput<NoInfer<Output>>>
 }
 
 /**
@@ -108,6 +116,11 @@ export function definePinRoute<
         return
       }
       const outcome = await runPinAction(context, session, request, performAction)
+      if (definition.afterCommit && outcome.status === 200) {
+        const storedBody = outcome.body as z.output<Output>
+        sendOutput(definition, response, await definition.afterCommit(context, storedBody))
+        return
+      }
       response.status(outcome.status).json(outcome.body)
     },
   }

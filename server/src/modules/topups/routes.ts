@@ -1,10 +1,11 @@
 import { z } from 'zod'
-import { defineOwnerRoute, definePlatformRoute } from '../../http/define-route.js'
+import { defineOwnerRoute, definePinRoute, definePlatformRoute } from '../../http/define-route.js'
 import { idParams } from '../../http/schemas.js'
 import type { ServerModule } from '../module.js'
+import { ensureCheckout, requireCheckoutEndpoint } from './checkout.js'
 import { expireTopupsJob, recordTopupResult } from './results.js'
-import { topupResultInput, topupStatusOutput } from './schemas.js'
-import { postTopup } from './start-route.js'
+import { startedTopupOutput, topupInput, topupResultInput, topupStatusOutput } from './schemas.js'
+import { createTopup } from './store.js'
 
 const getTopupAvailability = defineOwnerRoute({
   method: 'get',
@@ -12,6 +13,21 @@ const getTopupAvailability = defineOwnerRoute({
   summary: 'Tell whether this server has a checkout for top-ups',
   response: z.object({ isAvailable: z.boolean() }),
   handle: async ({ config }) => ({ isAvailable: config.PLATFORM_CHECKOUT_URL !== undefined }),
+})
+
+const postTopup = definePinRoute({
+  method: 'post',
+  path: '/wallet/topup',
+  summary: "Start a top-up and get the address of the platform's checkout",
+  body: topupInput,
+  response: startedTopupOutput,
+  async handle(context, { session, body }) {
+    requireCheckoutEndpoint(context.config)
+    const id = await createTopup(context, session.agencyId, body.amountIdr)
+    return { id, status: 'pending' as const, checkoutUrl: null }
+  },
+  describeAudit: (_output, { body }) => ({ action: 'topup_started', amountIdr: body.amountIdr }),
+  afterCommit: (context, { id }) => ensureCheckout(context, id),
 })
 
 const putTopupResult = definePlatformRoute({
