@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
+import { verifyPassword } from '../../src/modules/auth/secrets.js'
 import { createTestAgency, PASSWORD } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
+
+vi.mock('../../src/modules/auth/secrets.js', { spy: true })
 
 const server = useTestServer()
 
@@ -92,6 +95,15 @@ test.each([{ password: 'another password' }, { role: 'creator' }])(
     expect((await agency.get('/me')).status).toBe(401)
   },
 )
+
+test('a password that changes while a sign-in verifies it gives no session', async () => {
+  const agency = await createTestAgency(server)
+  vi.mocked(verifyPassword).mockImplementationOnce(async () => {
+    await putOwner(agency, { password: 'another password' }).expect(200)
+    return true
+  })
+  expect((await logIn(agency.email)).body.code).toBe('invalid_credentials')
+})
 
 test('an account cannot move to another agency', async () => {
   const [agency, otherAgency] = [await createTestAgency(server), await createTestAgency(server)]

@@ -2,7 +2,9 @@ import { eq } from 'drizzle-orm'
 import { expect, test, vi } from 'vitest'
 import { verifyPin } from '../../src/modules/auth/secrets.js'
 import { notifications } from '../../src/modules/notifications/tables.js'
+import { resetPin } from '../../src/modules/pin/service.js'
 import { createClient } from '../support/client.js'
+import { runDuringTransaction } from '../support/lock-contention.js'
 import { createTestAgency, PASSWORD, PIN } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
 
@@ -41,11 +43,11 @@ test('20 concurrent wrong PINs cause 5 comparisons', async () => {
 })
 
 test.each([
-  ['14:59', LOCK_MS - 1000, 423],
-  ['15:00', LOCK_MS, 200],
+  { elapsedMs: LOCK_MS - 1000, expectedStatus: 423 },
+  { elapsedMs: LOCK_MS, expectedStatus: 200 },
 ])(
-  'after %s of the lock, the correct PIN gets the expected status',
-  async (_, elapsedMs, expectedStatus) => {
+  '$elapsedMs ms after a lock, the correct PIN gets $expectedStatus',
+  async ({ elapsedMs, expectedStatus }) => {
     const agency = await createTestAgency(server)
     await submitWrongPins(agency, 5)
     server.clock.advance(elapsedMs)
@@ -107,6 +109,16 @@ test('a changed PIN replaces the old one', async () => {
     (await submitPin(agency, PIN)).status,
     (await submitPin(agency, '135790')).status,
   ]).toEqual([403, 200])
+})
+
+test('a session that a concurrent reset revokes cannot set the next PIN', async () => {
+  const agency = await createTestAgency(server)
+  const responses = await runDuringTransaction(
+    server,
+    (context) => resetPin(context, agency.ownerId),
+    [() => agency.post('/pin', { pin: '135790' })],
+  )
+  expect(responses).toMatchObject([{ status: 401 }])
 })
 
 test('after a platform reset the owner signs in with no PIN', async () => {

@@ -1,9 +1,11 @@
+import { eq } from 'drizzle-orm'
 import { runInTransaction, type Context } from '../../context.js'
 import { ApiError } from '../../http/errors.js'
 import { recordAuditEntry } from '../audit/service.js'
 import { lockAccount, updateAccount } from '../auth/accounts.js'
 import { hashPin } from '../auth/secrets.js'
 import { revokeAccountSessions, type Session } from '../auth/sessions.js'
+import { sessions } from '../auth/tables.js'
 import { CLEARED_PIN_FAILURES, runWithCorrectPin } from './pin-check.js'
 
 async function storePin(context: Context, session: Session, pin: string): Promise<void> {
@@ -15,6 +17,10 @@ async function storePin(context: Context, session: Session, pin: string): Promis
 export function setFirstPin(context: Context, session: Session, pin: string): Promise<void> {
   return runInTransaction(context, async (context) => {
     const account = await lockAccount(context, session.ownerId)
+    // A PIN reset that held the lock may have revoked `session` since the route checked it.
+    if ((await context.db.$count(sessions, eq(sessions.id, session.id))) === 0) {
+      throw new ApiError(401, 'unauthenticated', 'The session was revoked.')
+    }
     if (account.pinHash) throw new ApiError(409, 'pin_already_set', 'A PIN is already set.')
     await storePin(context, session, pin)
     await recordAuditEntry(context, session, { action: 'pin_set' })
