@@ -1,6 +1,6 @@
 import type { Response } from 'supertest'
 import { beforeEach, expect, test } from 'vitest'
-import { runContended } from '../support/lock-contention.js'
+import { runContended, runOverlapping } from '../support/lock-contention.js'
 import {
   BALANCE_IDR,
   BONUS_IDR,
@@ -33,9 +33,9 @@ const prepareRejection = (id) =>
   preparePinAction(`/withdrawals/${id}/reject`, { reason: 'Sent twice' })
 const prepareCut = (deductionIdr) =>
   preparePinAction('/violations', agency.createCutBody(deductionIdr))
+const prepareReversal = (id) => preparePinAction(`/violations/${id}/reverse`)
 const prepareBonusPayment = () =>
   preparePinAction(`/bonus-payouts/${MONTH}`, { totalIdr: 2 * BONUS_IDR })
-const prepareResult = (id, status) => () => agency.reportTransfer(id, status)
 
 const prepareNewApproval = async (amountIdr, creator = agency.creator) =>
   prepareApproval(await agency.requestWithdrawal(amountIdr, creator))
@@ -46,12 +46,13 @@ async function prepareReimport(): Promise<Operation> {
   return () => confirmReport(agency, id)
 }
 
-/** Starts all of `operations` before any can finish, and returns `ok` or the error code of each. */
+const getOutcome = ({ ok, body }: Response): string => (ok ? 'ok' : body.code)
+
+/** Starts the others before the first commits, and returns `ok` or the error code of each. */
 async function raceOperations(
   ...operations: (Operation | Promise<Operation>)[]
 ): Promise<string[]> {
-  const responses = await runContended(server, agency.id, await Promise.all(operations))
-  return responses.map(({ ok, body }) => (ok ? 'ok' : body.code))
+  return (await runOverlapping(server, await Promise.all(operations))).map(getOutcome)
 }
 
 const countSuccesses = (outcomes: string[]) => outcomes.filter((outcome) => outcome === 'ok').length
@@ -156,13 +157,21 @@ test('of two concurrent deductions for one violation, the second is refused', as
   ])
 })
 
-test('a reversal that races behind a cut does not free the bonus for it', async () => {
+test('a cut that races behind a reversal may use the restored bonus', async () => {
   const { id } = (await agency.cutBonus(BONUS_IDR)).body
-  const outcomes = await raceOperations(
-    prepareCut(1),
-    preparePinAction(`/violations/${id}/reverse`),
-  )
-  expect(outcomes).toEqual(['deduction_exceeds_bonus', 'ok'])
+  expect(await raceOperations(prepareReversal(id), prepareCut(1))).toEqual(['ok', 'ok'])
+})
+
+test('a reversal that races behind a cut keeps that cut', async () => {
+  const { id } = (await agency.cutBonus(50_000)).body
+  await raceOperations(prepareCut(30_000), prepareReversal(id))
+  expect(await agency.getAvailableNet()).toBe(NET_IDR - 30_000)
+})
+
+test('concurrent reversals of two cuts restore both', async () => {
+  const cuts = [await agency.cutBonus(50_000), await agency.cutBonus(30_000)]
+  await raceOperations(...cuts.map(({ body }) => prepareReversal(body.id)))
+  expect(await agency.getAvailableNet()).toBe(NET_IDR)
 })
 
 test('concurrent bonus payments pay once', async () => {
@@ -182,8 +191,11 @@ test('a bonus payment that races behind a cut is refused', async () => {
 test('of concurrent paid and failed results, only the first applies', async () => {
   const id = await agency.requestWithdrawal(100_000)
   await agency.approve(id)
-  const outcomes = await raceOperations(prepareResult(id, 'failed'), prepareResult(id, 'paid'))
-  expect([outcomes, await agency.getBalance()]).toEqual([
+  const responses = await runContended(server, agency.id, [
+    () => agency.reportTransfer(id, 'failed'),
+    () => agency.reportTransfer(id, 'paid'),
+  ])
+  expect([responses.map(getOutcome), await agency.getBalance()]).toEqual([
     ['ok', 'withdrawal_not_in_transfer'],
     BALANCE_IDR,
   ])
