@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 import { runInTransaction } from '../../src/context.js'
 import { creators } from '../../src/modules/creators/tables.js'
-import { MAX_EXPORT_ROW_COUNT, packRows } from '../../src/modules/exports/snapshot.js'
+import {
+  acquireWorkbookLock,
+  MAX_EXPORT_ROW_COUNT,
+  serializeRows,
+} from '../../src/modules/exports/snapshot.js'
 import { postTransactions, type Posting } from '../../src/modules/wallet/ledger.js'
 import { createTestAgency, LEVEL_1, type TestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
@@ -65,6 +69,16 @@ describe('the recap workbook', () => {
       'Bonus paid': 0,
       'Bonus to pay': 200_000,
       'Available net, all months': 920_000,
+    })
+  })
+
+  test('subtracts a paid bonus from what is left to pay', async () => {
+    const agency = await createRecap()
+    await agency.sendWithPin('post', `/bonus-payouts/${month}`, { totalIdr: 200_000 })
+    expect(readTable(await downloadWorkbook(agency.get(recapPath)), 'Payouts')[0]).toMatchObject({
+      'Bonus paid': 200_000,
+      'Bonus to pay': 0,
+      'Available net, all months': 720_000,
     })
   })
 
@@ -152,8 +166,28 @@ describe('the wallet workbook', () => {
   })
 })
 
+describe('while a workbook of an agency is being read', () => {
+  const runDuringRead = (agency: TestAgency, work: () => PromiseLike<unknown>) =>
+    runInTransaction(server.context, async (context) => {
+      await acquireWorkbookLock(context, agency.id)
+      await work()
+    })
+
+  test.each([recapPath, '/wallet/export'])('its request for %s is refused', async (path) => {
+    const agency = await createRecap()
+    await runDuringRead(agency, () => agency.get(path).expect(503, /export_unavailable/))
+  })
+
+  test("another agency's workbook is served", async () => {
+    const otherAgency = await createRecap()
+    await runDuringRead(await createRecap(), () => otherAgency.get(recapPath).expect(200))
+  })
+})
+
 test('an export past the row limit is refused, naming the limit', async () => {
-  await expect(packRows(async () => ({ items: [], nextCursor: 'next' }))).rejects.toMatchObject({
+  await expect(
+    serializeRows(async () => ({ items: [], nextCursor: 'next' })),
+  ).rejects.toMatchObject({
     code: 'export_too_large',
     details: { maxRowCount: MAX_EXPORT_ROW_COUNT },
   })

@@ -8,11 +8,16 @@ import { creators } from '../creators/tables.js'
 import { listRecapRows } from '../recaps/rows.js'
 import { getRecap } from '../recaps/store.js'
 import { creatorMonths, type Recap } from '../recaps/tables.js'
-import { getAvailableNets } from '../withdrawals/available-net.js'
+import { isWithdrawable, loadAgencyNets } from '../withdrawals/available-net.js'
 import { selectBonusPositions } from '../withdrawals/bonus-positions.js'
 import { calculateBonusPayout } from '../withdrawals/bonus-rule.js'
-import { createLetterhead, type Letterhead } from './letterhead.js'
-import { packRows, readSnapshot, type PackedRows } from './snapshot.js'
+import { createDocumentHeader, type DocumentHeader } from './document-header.js'
+import {
+  acquireWorkbookLock,
+  serializeRows,
+  readSnapshot,
+  type SerializedRows,
+} from './snapshot.js'
 
 export type RecapExportRow = Awaited<ReturnType<typeof listRecapRows>>['items'][number] & {
   bankLabel: string | null
@@ -21,11 +26,16 @@ export type RecapExportRow = Awaited<ReturnType<typeof listRecapRows>>['items'][
   availableNetIdr: bigint
 }
 
-export type RecapExport = { letterhead: Letterhead; recap: Recap; rows: PackedRows<RecapExportRow> }
+export type RecapExport = {
+  documentHeader: DocumentHeader
+  recap: Recap
+  rows: SerializedRows<RecapExportRow>
+}
 
 async function listExportRows(
   context: Context,
   recap: Recap,
+  availableNets: Map<string, bigint>,
   query: PageQuery,
 ): Promise<Page<RecapExportRow>> {
   const page = await listRecapRows(context, recap.agencyId, recap.month, { ...query, sort: 'net' })
@@ -40,18 +50,16 @@ async function listExportRows(
     recap,
     sql`${creatorMonths.creatorId} = any(${ids})`,
   )
-  const availableNets = await getAvailableNets(context, creatorIds)
 
   const bankLabels = new Map(accounts.map(({ id, bankLabel }) => [id, bankLabel]))
   const positionsById = new Map(positions.map((position) => [position.creatorId, position]))
-  const isWithdrawable = !recap.isProvisional && !recap.isPaidExternally
   const items = page.items.map((row) => {
     const position = positionsById.get(row.creatorId)
     return {
       ...row,
       bankLabel: bankLabels.get(row.creatorId) ?? null,
       bonusPaidIdr: position?.monthPayoutIdr ?? 0n,
-      bonusPayableIdr: position && isWithdrawable ? calculateBonusPayout(position) : 0n,
+      bonusPayableIdr: position && isWithdrawable(recap) ? calculateBonusPayout(position) : 0n,
       availableNetIdr: availableNets.get(row.creatorId) ?? 0n,
     }
   })
@@ -65,11 +73,13 @@ export function getRecapExport(
   language: Language,
 ): Promise<RecapExport> {
   return readSnapshot(context, async (context) => {
+    await acquireWorkbookLock(context, agencyId)
     const recap = await getRecap(context, agencyId, month)
+    const availableNets = await loadAgencyNets(context, agencyId)
     return {
-      letterhead: await createLetterhead(context, agencyId, language, recap),
+      documentHeader: await createDocumentHeader(context, agencyId, language, recap),
       recap,
-      rows: await packRows((query) => listExportRows(context, recap, query)),
+      rows: await serializeRows((query) => listExportRows(context, recap, availableNets, query)),
     }
   })
 }

@@ -1,7 +1,7 @@
 import { PERCENT_DECIMALS, RATE_DECIMALS, unscaleDecimal } from '../../lib/money.js'
 import type { Recap } from '../recaps/tables.js'
 import type { RecapExport, RecapExportRow } from './recap-export.js'
-import { unpackRows } from './snapshot.js'
+import { deserializeRows } from './snapshot.js'
 import { EXPORT_TEXTS, type ExportTexts } from './texts.js'
 import {
   createAmountColumn,
@@ -83,13 +83,13 @@ function createPayoutColumns(texts: ExportTexts): Columns {
   ]
 }
 
-export function renderRecapWorkbook({ letterhead, recap, rows }: RecapExport): Promise<Buffer> {
-  const texts = EXPORT_TEXTS[letterhead.language]
-  const items = unpackRows(rows)
+export function renderRecapWorkbook({ documentHeader, recap, rows }: RecapExport): Promise<Buffer> {
+  const texts = EXPORT_TEXTS[documentHeader.language]
+  const items = deserializeRows(rows)
   const payees = items.filter((row) => row.netIdr > 0n || row.bonusPaidIdr > 0n)
   return writeWorkbook([
-    createSummarySheet(texts.recap, letterhead, createSummary(recap, texts)),
-    createTableSheet(texts.creators, letterhead, createEarningColumns(texts), items),
-    createTableSheet(texts.payouts, letterhead, createPayoutColumns(texts), payees),
+    createSummarySheet(texts.recap, documentHeader, createSummary(recap, texts)),
+    createTableSheet(texts.creators, documentHeader, createEarningColumns(texts), items),
+    createTableSheet(texts.payouts, documentHeader, createPayoutColumns(texts), payees),
   ])
 }

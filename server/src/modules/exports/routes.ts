@@ -15,7 +15,6 @@ import { getWalletExport } from './wallet-export.js'
 
 const PDF_TYPE = 'application/pdf'
 const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'
-/** Reading a large export holds a database connection for seconds. */
 const WORKBOOK_LIMIT = { name: 'workbook_export', maxCount: 10, windowSeconds: 60 }
 
 const statementParams = monthParams.extend({ id: idSchema })

@@ -1,5 +1,7 @@
 import { deserialize, serialize } from 'node:v8'
+import { sql } from 'drizzle-orm'
 import type { Context } from '../../context.js'
+import { getFirstRow } from '../../db/rows.js'
 import { ApiError } from '../../http/errors.js'
 import type { Page, PageQuery } from '../../http/pagination.js'
 
@@ -7,7 +9,7 @@ const PAGE_SIZE = 1_000
 export const MAX_EXPORT_ROW_COUNT = 100_000
 
 /** Serialised pages of `Row`. A worker receives them as bytes, which is cheap for the sender. */
-export type PackedRows<Row> = { pages: Uint8Array[]; rowType?: Row }
+export type SerializedRows<Row> = { pages: Uint8Array[]; rowType?: Row }
 
 /** Runs `read` on one snapshot of the database, so that an export's totals equal its rows. */
 export function readSnapshot<Result>(
@@ -20,10 +22,22 @@ export function readSnapshot<Result>(
   })
 }
 
+/**
+ * Refuses while another workbook of the agency is being read. A large one holds its connection for
+ * seconds, so concurrent ones would exhaust the pool. Call it inside `readSnapshot`.
+ */
+export async function acquireWorkbookLock(context: Context, agencyId: string): Promise<void> {
+  const { rows } = await context.db.execute<{ is_acquired: boolean }>(sql`
+    select pg_try_advisory_xact_lock(hashtextextended(${`workbook:${agencyId}`}, 0)) as is_acquired`)
+  if (!getFirstRow(rows).is_acquired) {
+    throw new ApiError(503, 'export_unavailable', 'Another workbook of this agency is being read.')
+  }
+}
+
 /** Reads a whole list a page at a time, so that no single step blocks the event loop. */
-export async function packRows<Row>(
+export async function serializeRows<Row>(
   getPage: (query: PageQuery) => Promise<Page<Row>>,
-): Promise<PackedRows<Row>> {
+): Promise<SerializedRows<Row>> {
   const pages: Uint8Array[] = []
   let cursor: string | undefined
   do {
@@ -38,6 +52,6 @@ export async function packRows<Row>(
   return { pages }
 }
 
-export function unpackRows<Row>({ pages }: PackedRows<Row>): Row[] {
+export function deserializeRows<Row>({ pages }: SerializedRows<Row>): Row[] {
   return pages.flatMap((page) => deserialize(page) as Row[])
 }

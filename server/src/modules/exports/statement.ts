@@ -2,21 +2,26 @@ import { and, eq, gt, isNull } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import type { Language } from '../../http/language.js'
 import { formatHours, formatNumber } from '../../lib/format.js'
-import { formatRupiah, PERCENT_DECIMALS, RATE_DECIMALS } from '../../lib/money.js'
-import { sumAmounts, unscaleDecimal } from '../../lib/money.js'
+import {
+  formatRupiah,
+  PERCENT_DECIMALS,
+  RATE_DECIMALS,
+  sumAmounts,
+  unscaleDecimal,
+} from '../../lib/money.js'
 import type { Month } from '../../lib/months.js'
 import { getBonusDetail } from '../recaps/rows.js'
 import { getRecap } from '../recaps/store.js'
 import type { Recap } from '../recaps/tables.js'
 import { violations } from '../violations/tables.js'
-import { createLetterhead, type Letterhead } from './letterhead.js'
+import { createDocumentHeader, type DocumentHeader } from './document-header.js'
 import { readSnapshot } from './snapshot.js'
 import { EXPORT_TEXTS, type ExportTexts } from './texts.js'
 
 export type StatementLine = { label: string; detail?: string; value: string }
 
 /** A statement's wording and figures, which the PDF and the chat text both render. */
-export type Statement = Letterhead & {
+export type Statement = DocumentHeader & {
   displayName: string
   handle: string
   levelText: string
@@ -112,7 +117,7 @@ export function getStatement(
     const recap = await getRecap(context, agencyId, month)
     const row = await getBonusDetail(context, agencyId, month, creatorId)
     return {
-      ...(await createLetterhead(context, agencyId, language, recap)),
+      ...(await createDocumentHeader(context, agencyId, language, recap)),
       displayName: row.creator.displayName,
       handle: row.creator.handle,
       levelText: row.levelReached === null ? texts.noLevel : `${texts.level} ${row.levelReached}`,

@@ -1,7 +1,7 @@
 import { tzOffset } from '@date-fns/tz'
 import { sumAmounts } from '../../lib/money.js'
 import { TRANSACTION_TYPES, type Transaction } from '../wallet/tables.js'
-import { unpackRows } from './snapshot.js'
+import { deserializeRows } from './snapshot.js'
 import { EXPORT_TEXTS, type ExportTexts } from './texts.js'
 import type { WalletExport } from './wallet-export.js'
 import {
@@ -78,11 +78,11 @@ function createColumns(timeZone: string, texts: ExportTexts): Column<LedgerRow>[
 }
 
 export function renderWalletWorkbook(wallet: WalletExport): Promise<Buffer> {
-  const { letterhead, openingBalanceIdr, timeZone } = wallet
-  const texts = EXPORT_TEXTS[letterhead.language]
-  const rows = addBalances(unpackRows(wallet.rows), openingBalanceIdr)
+  const { documentHeader, openingBalanceIdr, timeZone } = wallet
+  const texts = EXPORT_TEXTS[documentHeader.language]
+  const rows = addBalances(deserializeRows(wallet.rows), openingBalanceIdr)
   return writeWorkbook([
-    createSummarySheet(texts.wallet, letterhead, createSummary(rows, openingBalanceIdr, texts)),
-    createTableSheet(texts.transactions, letterhead, createColumns(timeZone, texts), rows),
+    createSummarySheet(texts.wallet, documentHeader, createSummary(rows, openingBalanceIdr, texts)),
+    createTableSheet(texts.transactions, documentHeader, createColumns(timeZone, texts), rows),
   ])
 }

@@ -5,7 +5,7 @@ import writeExcelFile, {
   type Row,
 } from 'write-excel-file/node'
 import { COLORS } from './colors.js'
-import type { Letterhead } from './letterhead.js'
+import type { DocumentHeader } from './document-header.js'
 import { EXPORT_TEXTS } from './texts.js'
 
 const NUMBER_FORMATS = {
@@ -70,8 +70,8 @@ function getAlignment(format: Format): 'left' | 'right' {
   return format === 'text' || format === 'dateTime' ? 'left' : 'right'
 }
 
-function createTitleRows(title: string, letterhead: Letterhead): Row[] {
-  const { agencyName, periodText, issuedText, notice } = letterhead
+function createTitleRows(title: string, documentHeader: DocumentHeader): Row[] {
+  const { agencyName, periodText, issuedText, notice } = documentHeader
   const createRow = (text: string, style: Omit<CellObject, 'value' | 'type'>): Row => [
     { ...createCell(text, 'text'), ...style },
   ]
@@ -84,7 +84,7 @@ function createTitleRows(title: string, letterhead: Letterhead): Row[] {
 
 export function createSummarySheet(
   title: string,
-  letterhead: Letterhead,
+  documentHeader: DocumentHeader,
   groups: SummaryLine[][],
 ): Worksheet {
   const createRow = ({ label, value, format, isTotal }: SummaryLine): Row => {
@@ -102,9 +102,9 @@ export function createSummarySheet(
     }))
   }
   return {
-    sheet: EXPORT_TEXTS[letterhead.language].summary,
+    sheet: EXPORT_TEXTS[documentHeader.language].summary,
     data: [
-      ...createTitleRows(title, letterhead),
+      ...createTitleRows(title, documentHeader),
       ...groups.flatMap((lines) => [...lines.map(createRow), []]),
     ],
     columns: [{ width: 46 }, { width: 26 }],
@@ -115,7 +115,7 @@ export function createSummarySheet(
 /** Totals are values, because the previewers of phones and chat apps do not evaluate formulas. */
 export function createTableSheet<Item>(
   title: string,
-  letterhead: Letterhead,
+  documentHeader: DocumentHeader,
   columns: Column<Item>[],
   items: Item[],
 ): Worksheet {
@@ -125,11 +125,11 @@ export function createTableSheet<Item>(
     ...HEADER_STYLE,
   }))
   const totalRow = columns.map(({ getValue, format, isSummed }, index) => {
-    const label = index === 0 ? EXPORT_TEXTS[letterhead.language].total : null
+    const label = index === 0 ? EXPORT_TEXTS[documentHeader.language].total : null
     const value = isSummed ? items.reduce((sum, item) => sum + Number(getValue(item)), 0) : label
     return { ...createCell(value, format), ...TOTAL_STYLE }
   })
-  const topRows = [...createTitleRows(title, letterhead), headerRow]
+  const topRows = [...createTitleRows(title, documentHeader), headerRow]
   const itemRows = items.map((item) =>
     columns.map(({ getValue, format }) => createCell(getValue(item), format)),
   )

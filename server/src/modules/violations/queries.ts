@@ -9,7 +9,7 @@ import type { Month } from '../../lib/months.js'
 import { hashText } from '../../lib/tokens.js'
 import { creators, type Creator } from '../creators/tables.js'
 import { findRecap } from '../recaps/store.js'
-import { getAvailableNet } from '../withdrawals/available-net.js'
+import { getAvailableNet, isWithdrawable } from '../withdrawals/available-net.js'
 import { getRemainingBonus } from './creator-month.js'
 import type { boardEntryOutput, boardQuery, monthViolationsOutput } from './schemas.js'
 import { violations, type Violation } from './tables.js'
@@ -70,12 +70,12 @@ export async function getMonthViolations(
   month: Month,
 ): Promise<z.input<typeof monthViolationsOutput>> {
   const recap = await findRecap(context, creator.agencyId, month)
-  const isWithdrawable = recap && !recap.isProvisional && !recap.isPaidExternally
   return {
     remainingBonusIdr: recap ? await getRemainingBonus(context, recap, creator.id) : null,
-    overpaymentThresholdIdr: isWithdrawable
-      ? maxAmount(0n, await getAvailableNet(context, creator.id))
-      : null,
+    overpaymentThresholdIdr:
+      recap && isWithdrawable(recap)
+        ? maxAmount(0n, await getAvailableNet(context, creator.id))
+        : null,
     violations: await selectViolations(
       context,
       eq(violations.creatorId, creator.id),

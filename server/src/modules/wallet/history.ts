@@ -18,7 +18,7 @@ const TYPES_BY_FILTER: Record<NonNullable<HistoryQuery['type']>, Transaction['ty
   promotion: ['promotion', 'promotion_refund'],
 }
 
-function createMonthFilter(month: Month, timeZone: string): SQL | undefined {
+export function createMonthFilter(month: Month, timeZone: string): SQL | undefined {
   return and(
     gte(transactions.createdAt, getMonthStart(month, timeZone)),
     lt(transactions.createdAt, getMonthStart(shiftMonth(month, 1), timeZone)),

@@ -1,10 +1,15 @@
 import { and, eq, inArray, sql, sum, type SQL } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
-import { creatorMonths, recaps } from '../recaps/tables.js'
+import { creatorMonths, recaps, type Recap } from '../recaps/tables.js'
 import { withdrawals } from './tables.js'
 
 export const isWithdrawableRecap = sql`not ${recaps.isProvisional} and not ${recaps.isPaidExternally}`
+
+/** `isWithdrawableRecap` for a recap that is already loaded. */
+export function isWithdrawable(recap: Recap): boolean {
+  return !recap.isProvisional && !recap.isPaidExternally
+}
 
 export const isDebitedWithdrawal = inArray(withdrawals.status, ['approved', 'paid'])
 
@@ -65,6 +70,17 @@ export function selectAgencyNets(agencyId: string): SQL {
       where agency_id = ${agencyId} and ${isDebitedWithdrawal}
     ) as amounts
     group by creator_id`
+}
+
+/** Like `getAvailableNets` for a whole agency, in one scan. A creator who is absent has 0. */
+export async function loadAgencyNets(
+  context: Context,
+  agencyId: string,
+): Promise<Map<string, bigint>> {
+  const { rows } = await context.db.execute<{ creator_id: string; available_net_idr: string }>(
+    selectAgencyNets(agencyId),
+  )
+  return new Map(rows.map((row) => [row.creator_id, BigInt(row.available_net_idr)]))
 }
 
 /** Returns the ids of the agency's creators who have an approved or paid withdrawal. */

@@ -7,7 +7,7 @@ import type { Recap } from '../recaps/tables.js'
 import { EXPORT_TEXTS } from './texts.js'
 
 /** What every exported document states about itself. */
-export type Letterhead = {
+export type DocumentHeader = {
   language: Language
   agencyName: string
   periodText: string
@@ -18,12 +18,12 @@ export type Letterhead = {
 
 type Subject = { month?: Month } & Partial<Pick<Recap, 'isProvisional' | 'isPaidExternally'>>
 
-export async function createLetterhead(
+export async function createDocumentHeader(
   context: Context,
   agencyId: string,
   language: Language,
   { month, isProvisional, isPaidExternally }: Subject,
-): Promise<Letterhead> {
+): Promise<DocumentHeader> {
   const texts = EXPORT_TEXTS[language]
   const { name, timeZone } = await getAgency(context, agencyId)
   const issuedAt = context.clock.now().toLocaleString(language === 'en' ? 'en-GB' : 'id-ID', {
