@@ -36,14 +36,14 @@ test('an expired session is removed', async () => {
   expect(await server.context.db.$count(sessions)).toBe(0)
 })
 
-test('a job that a dead process still holds is released and runs', async () => {
+test('a job that a crashed process left locked is released and runs', async () => {
   await enqueueWebhooks(
     server.context,
     defineWebhook({ type: 'test.sent', summary: '', data: z.object({}) }),
     [{}],
   )
   await server.context.db.execute(
-    sql`update graphile_worker._private_jobs set locked_by = 'dead', locked_at = now() - interval '4 minutes'`,
+    sql`update graphile_worker._private_jobs set locked_by = 'crashed', locked_at = now() - interval '4 minutes'`,
   )
   await releaseAbandonedJobsJob.run(server.context)
   await server.runJobs()

@@ -119,8 +119,11 @@ test('the board filters by category', async () => {
   ])
 })
 
-test('handles and names are masked by whole characters and words', () => {
+test('a handle is masked by whole characters', () => {
   expect(['andini88', 'rika', '🌸🌸sari🌸'].map(maskHandle)).toEqual(['an***8', '***', '🌸🌸***🌸'])
+})
+
+test('a name in a note is masked only as a whole word', () => {
   expect(maskNames('AYU ate in Melayu (a+b).', ['a+b', 'Dinda Ayu'])).toBe(
     '*** ate in Melayu (***).',
   )

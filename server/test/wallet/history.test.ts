@@ -8,7 +8,7 @@ import { TEST_TIME, useTestServer } from '../support/test-server.js'
 
 const server = useTestServer()
 
-async function postAt(
+async function postTransactionAt(
   agency: TestAgency,
   instant: string,
   type: Posting['type'],
@@ -24,11 +24,11 @@ async function postAt(
 /** The instants lie on both sides of December's bounds in Jakarta. */
 async function createAgencyWithHistory(): Promise<TestAgency> {
   const agency = await createTestAgency(server)
-  await postAt(agency, '2026-11-30T16:59:59.999Z', 'settlement', 1000n)
-  await postAt(agency, '2026-11-30T17:00:00Z', 'settlement', 500n)
-  await postAt(agency, '2026-12-10T00:00:00Z', 'owner_payout', -200n)
-  await postAt(agency, '2026-12-31T16:59:59.999Z', 'owner_payout', -30n)
-  await postAt(agency, '2026-12-31T17:00:00Z', 'settlement', 7n)
+  await postTransactionAt(agency, '2026-11-30T16:59:59.999Z', 'settlement', 1000n)
+  await postTransactionAt(agency, '2026-11-30T17:00:00Z', 'settlement', 500n)
+  await postTransactionAt(agency, '2026-12-10T00:00:00Z', 'owner_payout', -200n)
+  await postTransactionAt(agency, '2026-12-31T16:59:59.999Z', 'owner_payout', -30n)
+  await postTransactionAt(agency, '2026-12-31T17:00:00Z', 'settlement', 7n)
   server.clock.set('2026-12-20T00:00:00Z')
   await createTopup(server.context, agency.id, 90_000n)
   server.clock.set(TEST_TIME)
@@ -51,7 +51,9 @@ describe('the history', () => {
 
   it('pages through transactions of the same instant without loss', async () => {
     const agency = await createTestAgency(server)
-    for (const amountIdr of [1n, 2n, 3n]) await postAt(agency, TEST_TIME, 'settlement', amountIdr)
+    for (const amountIdr of [1n, 2n, 3n]) {
+      await postTransactionAt(agency, TEST_TIME, 'settlement', amountIdr)
+    }
     const firstPage = (await agency.get('/transactions?limit=2')).body
     const secondPage = (await agency.get(`/transactions?limit=2&cursor=${firstPage.nextCursor}`))
       .body

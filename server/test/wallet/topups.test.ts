@@ -1,9 +1,9 @@
+import { eq } from 'drizzle-orm'
 import fc from 'fast-check'
-import { describe, expect, it, onTestFinished } from 'vitest'
+import { describe, expect, it, onTestFinished, vi } from 'vitest'
 import { notifications } from '../../src/modules/notifications/tables.js'
 import { expireTopupsJob } from '../../src/modules/topups/results.js'
 import { createTopup } from '../../src/modules/topups/store.js'
-import { eq } from 'drizzle-orm'
 import { runContended } from '../support/lock-contention.js'
 import { createTestAgency, type TestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
@@ -63,6 +63,24 @@ describe('starting a top-up', () => {
     expect(await listTopups(agency)).toHaveLength(1)
   })
 
+  it('writes one audit entry with the amount', async () => {
+    const { agency } = await startTopup()
+    const { items } = (await agency.get('/audit-entries')).body
+    expect(items.filter((entry) => entry.action === 'topup_started')).toMatchObject([BODY])
+  })
+
+  it('is committed before the checkout call', async () => {
+    const agency = await createTestAgency(server)
+    let visibleTopups: unknown
+    const fetchSpy = vi.spyOn(globalThis, 'fetch').mockImplementationOnce(async () => {
+      visibleTopups = await listTopups(agency)
+      return Response.json({ checkoutUrl: `${server.simulator.url}/checkout` })
+    })
+    onTestFinished(() => fetchSpy.mockRestore())
+    await agency.sendWithPin('post', '/wallet/topup', BODY)
+    expect(visibleTopups).toMatchObject([{ status: 'pending' }])
+  })
+
   it.each([9_999, 500_000_001, 10_000.5])('refuses Rp %d', async (amountIdr) => {
     const agency = await createTestAgency(server)
     expect((await agency.sendWithPin('post', '/wallet/topup', { amountIdr })).status).toBe(400)
@@ -73,6 +91,11 @@ describe('starting a top-up', () => {
     const { agency, body } = await startTopup()
     expect(body.code).toBe('checkout_not_configured')
     expect(await listTopups(agency)).toEqual([])
+  })
+
+  it('is reported as unavailable without a checkout endpoint', async () => {
+    setCheckoutEndpoint(undefined)
+    const agency = await createTestAgency(server)
     await agency.get('/wallet/topup-availability').expect(200, { isAvailable: false })
   })
 
@@ -82,6 +105,16 @@ describe('starting a top-up', () => {
     expect(body).toEqual({ id, status: 'failed', checkoutUrl: null })
     expect((await readTopup(agency, id)).topup.failureReason).toBe('checkout_unavailable')
   })
+})
+
+it('a top-up without a result expires at 60 minutes', async () => {
+  const { agency, id } = await startTopup()
+  server.clock.advance(HOUR_MS - 1)
+  await expireTopupsJob.run(server.context)
+  expect((await readTopup(agency, id)).status).toBe('pending')
+  server.clock.advance(1)
+  await expireTopupsJob.run(server.context)
+  expect((await readTopup(agency, id)).topup.failureReason).toBe('expired')
 })
 
 describe('a top-up result', () => {
@@ -127,15 +160,10 @@ describe('a top-up result', () => {
     expect(await readBalance(agency)).toBe(0)
   })
 
-  it('is still credited after the top-up expired at 60 minutes', async () => {
+  it('is still credited after the top-up expired', async () => {
     const { agency, id } = await startTopup()
-    server.clock.advance(HOUR_MS - 1)
+    server.clock.advance(HOUR_MS)
     await expireTopupsJob.run(server.context)
-    expect((await readTopup(agency, id)).status).toBe('pending')
-    server.clock.advance(1)
-    await expireTopupsJob.run(server.context)
-    expect((await readTopup(agency, id)).topup.failureReason).toBe('expired')
-
     await sendResult(id, PAID).expect(200, { id, status: 'success' })
     expect(await readBalance(agency)).toBe(250_000)
   })

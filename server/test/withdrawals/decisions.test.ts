@@ -17,7 +17,7 @@ beforeEach(async () => {
   agency = await createPayoutAgency(server)
 })
 
-const reject = (id, reason = 'Wrong account') =>
+const rejectWithdrawal = (id, reason = 'Wrong account') =>
   agency.sendWithPin('post', `/withdrawals/${id}/reject`, { reason })
 const approveBatch = (withdrawalIds) =>
   agency.sendWithPin('post', '/withdrawals/approve', { withdrawalIds })
@@ -86,7 +86,7 @@ test('a later month offsets an overpayment', async () => {
 
 test('a rejected withdrawal cannot be approved', async () => {
   const id = await agency.requestWithdrawal(100_000)
-  await reject(id)
+  await rejectWithdrawal(id)
   expect(await agency.approve(id)).toMatchObject({
     status: 409,
     body: { code: 'withdrawal_rejected' },
@@ -96,17 +96,20 @@ test('a rejected withdrawal cannot be approved', async () => {
 test('an approved withdrawal cannot be rejected', async () => {
   const id = await agency.requestWithdrawal(100_000)
   await agency.approve(id)
-  expect(await reject(id)).toMatchObject({ status: 409, body: { code: 'withdrawal_approved' } })
+  expect(await rejectWithdrawal(id)).toMatchObject({
+    status: 409,
+    body: { code: 'withdrawal_approved' },
+  })
 })
 
 test('a rejection needs a reason', async () => {
-  expect((await reject(await agency.requestWithdrawal(100_000), '  ')).status).toBe(400)
+  expect((await rejectWithdrawal(await agency.requestWithdrawal(100_000), '  ')).status).toBe(400)
 })
 
 test('rejecting twice keeps the first reason, which the platform can read', async () => {
   const id = await agency.requestWithdrawal(100_000)
-  await reject(id, 'First')
-  await reject(id, 'Second')
+  await rejectWithdrawal(id, 'First')
+  await rejectWithdrawal(id, 'Second')
   expect((await server.platform.get(`/platform/withdrawals/${id}`)).body).toMatchObject({
     status: 'rejected',
     reason: 'First',
@@ -153,13 +156,18 @@ test('the tabs list pending oldest first, and paid and failed under approved', a
   }
   await agency.reportTransfer(ids[0]!, 'paid')
   await agency.reportTransfer(ids[1]!, 'failed')
-  await reject(ids[3])
+  await rejectWithdrawal(ids[3])
   expect(await listIds('pending')).toEqual(ids.slice(4))
   expect(await listIds('approved')).toEqual(ids.slice(0, 3).toReversed())
   expect(await listIds('rejected')).toEqual([ids[3]])
-  expect((await agency.get('/withdrawals/summary')).body).toMatchObject({
-    pendingCount: 2,
-  })
+})
+
+test('the summary counts only pending withdrawals', async () => {
+  await agency.approve(await agency.requestWithdrawal(10_000))
+  await agency.requestWithdrawal(20_000)
+  await agency
+    .get('/withdrawals/summary')
+    .expect(200, { pendingCount: 1, balanceIdr: BALANCE_IDR - 10_000 })
 })
 
 test('the next page continues after the cursor and carries the available net', async () => {
@@ -180,7 +188,7 @@ test("another agency's withdrawal is 404 on every route", async () => {
     await agency.get(`/creators/${otherAgency.creator.id}/withdrawals`),
     await agency.approve(id),
     await approveBatch([await agency.requestWithdrawal(1), id]),
-    await reject(id),
+    await rejectWithdrawal(id),
   ]
   expect(responses.map((response) => response.status)).toEqual(Array(5).fill(404))
   expect(await agency.getBalance()).toBe(BALANCE_IDR)

@@ -48,10 +48,10 @@ export class MoneyModel {
     creatorIndex: number,
     isCounted: (withdrawal: ModelWithdrawal) => boolean,
   ): number {
-    const liveWithdrawals = [...this.withdrawals.values()].filter(
+    const activeWithdrawals = [...this.withdrawals.values()].filter(
       (item) => item.creatorIndex === creatorIndex && !['rejected', 'failed'].includes(item.status),
     )
-    return sumBy(liveWithdrawals.filter(isCounted), (item) => item.amountIdr)
+    return sumBy(activeWithdrawals.filter(isCounted), (item) => item.amountIdr)
   }
 
   getAvailableNet(creatorIndex: number): number {

@@ -180,7 +180,7 @@ const createTransfer =
     return { response, isAccepted: model.changeBalance(sign * amountIdr) }
   }
 
-const topUp: Operation = async ({ server, agency, model, random }) => {
+const startAndSettleTopup: Operation = async ({ server, agency, model, random }) => {
   const amountIdr = pickAmount(random, 40)
   const response = await agency.sendWithPin('post', '/wallet/topup', { amountIdr })
   const payment = { status: 'success', amountIdr }
@@ -203,7 +203,7 @@ export const OPERATIONS = {
   rejectWithdrawal,
   reportTransfer,
   payBonuses,
-  topUp,
-  settle: createTransfer('settlements', 1),
+  startAndSettleTopup,
+  receiveSettlement: createTransfer('settlements', 1),
   payOwner: createTransfer('owner-payouts', -1),
 }

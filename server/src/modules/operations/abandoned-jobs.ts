@@ -1,7 +1,10 @@
 import { sql } from 'drizzle-orm'
 import { defineJob } from '../../jobs/job.js'
 
-/** The queue itself waits 4 hours before it retries a job whose process died. No job runs 3 minutes. */
+/**
+ * Graphile Worker keeps the jobs of a crashed process locked for 4 hours. This unlocks them after
+ * 3 minutes, which is longer than any job runs.
+ */
 export const releaseAbandonedJobsJob = defineJob({
   name: 'release_abandoned_jobs',
   cron: '* * * * *',
