@@ -49,7 +49,7 @@ describe('CSV', () => {
     ])
   })
 
-  test('it does so too when the last column is empty', async () => {
+  test('an unquoted separator is also ambiguous when the last column is empty', async () => {
     expect((await parseContent(`${HEADERS},note\nayu,12,000,25,\nbayu,5,1,`)).rows).toMatchObject([
       { problem: { code: 'ambiguous' } },
       { problem: null },
@@ -147,6 +147,14 @@ describe('workbooks', () => {
       createEditedWorkbook((xml) => xml.replace('<v>5</v>', '<f>2+3</f>')),
     )
     expect(rows[0]?.problem).toMatchObject({ code: 'missing', cell: 'B2' })
+  })
+
+  test('a hyperlink on the whole sheet changes nothing', async () => {
+    const hyperlinks = '<hyperlinks><hyperlink ref="A1:XFD1048576" location="A1"/></hyperlinks>'
+    const content = createEditedWorkbook((xml) =>
+      xml.replace('</sheetData>', `</sheetData>${hyperlinks}`),
+    )
+    expect(await parseValues(content)).toEqual([['ayu', 5, 60]])
   })
 
   test('a range that only formatting widened is read', async () => {

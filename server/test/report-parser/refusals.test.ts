@@ -1,13 +1,16 @@
+import { randomBytes } from 'node:crypto'
 import fc from 'fast-check'
 import { describe, expect, test } from 'vitest'
 import * as XLSX from 'xlsx'
 import { ApiError } from '../../src/http/errors.js'
 import {
+  MAX_CELL_COUNT,
   MAX_ROW_COUNT,
   MAX_UNPACKED_BYTES,
   WORKER_LIMITS,
 } from '../../src/modules/reports/parser/limits.js'
 import { createReportParser } from '../../src/modules/reports/parser/parse-report.js'
+import { assertWorkbookSize } from '../../src/modules/reports/parser/workbook-size.js'
 import { createEditedWorkbook, createWorkbook, HEADERS, parseContent } from './support.js'
 
 const workbook = createWorkbook({ Data: [HEADERS, ['ayu', 5, 1]] })
@@ -23,8 +26,8 @@ function createEncryptedWorkbook(): Buffer {
 }
 
 /** Returns a workbook whose headers declare `byteCount` as the worksheet's unpacked size. */
-function createWorkbookDeclaring(byteCount: number): Buffer {
-  const content = createEditedWorkbook((xml) => xml + ' '.repeat(2 ** 20))
+function createWorkbookDeclaring(byteCount: number, extraParts = {}): Buffer {
+  const content = createEditedWorkbook((xml) => xml + ' '.repeat(2 ** 20), extraParts)
   const path = 'xl/worksheets/sheet1.xml'
   // The offsets from an entry's name back to its size, in the local and the central header.
   content.writeUInt32LE(byteCount, content.indexOf(path) - 8)
@@ -42,6 +45,11 @@ describe('file refusals', () => {
       'a zip bomb under the size limit',
       'report_unpacked_too_large',
       () => createWorkbookDeclaring(50 * 2 ** 20),
+    ],
+    [
+      'a zip bomb beside an incompressible image',
+      'report_unpacked_too_large',
+      () => createWorkbookDeclaring(50 * 2 ** 20, { '/xl/media/a.png': randomBytes(2 ** 20) }),
     ],
     ['an empty file', 'report_empty', () => ''],
     ['headers alone', 'report_empty', () => createCsv(0)],
@@ -106,6 +114,24 @@ describe('file refusals', () => {
         await parseContent(content).catch((error) => expect(error).toBeInstanceOf(ApiError))
       }),
       { numRuns: 400 },
+    )
+  })
+})
+
+describe('the cell limit', () => {
+  const createPart = (path: string, cellCount: number) => ({
+    path,
+    content: Buffer.from('<c><v></v></c>'.repeat(cellCount)),
+  })
+  const fullSheet = createPart('xl/worksheets/sheet1.xml', MAX_CELL_COUNT)
+
+  test('admits a workbook with exactly that many cells', () => {
+    expect(() => assertWorkbookSize([fullSheet])).not.toThrow()
+  })
+
+  test('counts all parts together', () => {
+    expect(() => assertWorkbookSize([fullSheet, createPart('xl/other.xml', 1)])).toThrow(
+      expect.objectContaining({ code: 'report_too_many_cells' }),
     )
   })
 })

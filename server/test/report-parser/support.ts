@@ -26,13 +26,19 @@ export function createWorkbook(sheets: Record<string, unknown[][]>, hiddenName?:
   return XLSX.write(workbook, { type: 'buffer' })
 }
 
-/** Returns a compressed one-row workbook whose worksheet XML has gone through `editXml`. */
-export function createEditedWorkbook(editXml: (xml: string) => string): Buffer {
+/** Returns a compressed one-row workbook with its worksheet edited by `editXml`, and `extraParts`. */
+export function createEditedWorkbook(
+  editXml: (xml: string) => string,
+  extraParts: Record<string, Buffer> = {},
+): Buffer {
   const archive = XLSX.CFB.read(createWorkbook({ Data: [HEADERS, ['ayu', 5, 1]] }), {
     type: 'buffer',
   })
   const path = '/xl/worksheets/sheet1.xml'
   const xml = Buffer.from(XLSX.CFB.find(archive, path).content).toString()
   XLSX.CFB.utils.cfb_add(archive, path, Buffer.from(editXml(xml)))
+  for (const [partPath, content] of Object.entries(extraParts)) {
+    XLSX.CFB.utils.cfb_add(archive, partPath, content)
+  }
   return XLSX.CFB.write(archive, { fileType: 'zip', type: 'buffer', compression: true })
 }

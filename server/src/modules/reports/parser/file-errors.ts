@@ -1,6 +1,6 @@
 import { ApiError, type ErrorDetails } from '../../../http/errors.js'
 import type { Month } from '../../../lib/months.js'
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './limits.js'
+import { MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT } from './limits.js'
 
 function createFileError(code: string, message: string, details?: ErrorDetails): ApiError {
   return new ApiError(422, code, message, details)
@@ -42,6 +42,14 @@ export const fileErrors = {
       'report_too_many_columns',
       `The file has more than ${MAX_COLUMN_COUNT} columns.`,
       { maxColumnCount: MAX_COLUMN_COUNT },
+    ),
+  tooManyCells: () =>
+    createFileError(
+      'report_too_many_cells',
+      `The workbook has more than ${MAX_CELL_COUNT} cells.`,
+      {
+        maxCellCount: MAX_CELL_COUNT,
+      },
     ),
   rangeTooLarge: (range: string) =>
     createFileError(

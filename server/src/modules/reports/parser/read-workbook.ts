@@ -2,8 +2,8 @@ import * as XLSX from 'xlsx'
 import { ApiError } from '../../../http/errors.js'
 import { fileErrors } from './file-errors.js'
 import { createSheetRow, type Cell, type Sheet, type SheetRow } from './sheet.js'
-import { unpackWorkbook } from './unpack-workbook.js'
-import { assertWorksheetSize } from './worksheet-size.js'
+import { isWorksheet, unpackWorkbook } from './unpack-workbook.js'
+import { assertWorkbookSize } from './workbook-size.js'
 
 const READ_OPTIONS: XLSX.ParsingOptions = {
   dense: true,
@@ -17,12 +17,23 @@ const READ_OPTIONS: XLSX.ParsingOptions = {
 /** A date-time format on a serial below this is a duration that overflowed 24 hours. */
 const MAX_DURATION_SERIAL = 60
 
+/**
+ * Drops the hyperlinks and whatever follows them, which is never a cell. `xlsx` would create an
+ * object for each cell of a link's range, and a link on a whole column has a million.
+ */
+function truncateAtHyperlinks(worksheetXml: Buffer): Buffer {
+  const offset = worksheetXml.indexOf('<hyperlinks', worksheetXml.lastIndexOf('sheetData'))
+  return offset < 0 ? worksheetXml : worksheetXml.subarray(0, offset)
+}
+
 /** Gives `xlsx` an uncompressed archive of the checked parts: its own inflater has no size limit. */
 async function repackWorkbook(content: Buffer): Promise<Buffer> {
+  const parts = await unpackWorkbook(content)
+  assertWorkbookSize(parts)
   const archive = XLSX.CFB.utils.cfb_new()
-  for (const part of await unpackWorkbook(content)) {
-    if (part.path.includes('worksheets/')) assertWorksheetSize(part.content)
-    XLSX.CFB.utils.cfb_add(archive, `/${part.path}`, part.content, { unsafe: true })
+  for (const part of parts) {
+    const xml = isWorksheet(part) ? truncateAtHyperlinks(part.content) : part.content
+    XLSX.CFB.utils.cfb_add(archive, `/${part.path}`, xml, { unsafe: true })
   }
   return XLSX.CFB.write(archive, { fileType: 'zip', type: 'buffer' })
 }

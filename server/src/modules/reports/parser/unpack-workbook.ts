@@ -11,11 +11,16 @@ import {
 
 export type WorkbookPart = { path: string; content: Buffer }
 
-function getMaxUnpackedBytes(fileBytes: number): number {
-  return Math.min(
+export function isWorksheet({ path }: WorkbookPart): boolean {
+  return /worksheets\/[^/]+\.xml$/i.test(path)
+}
+
+function assertUnpackedSize(packedBytes: number, unpackedBytes: number): void {
+  const maxBytes = Math.min(
     MAX_UNPACKED_BYTES,
-    Math.max(RATIO_EXEMPT_BYTES, fileBytes * MAX_COMPRESSION_RATIO),
+    Math.max(RATIO_EXEMPT_BYTES, packedBytes * MAX_COMPRESSION_RATIO),
   )
+  if (unpackedBytes > maxBytes) throw fileErrors.unpackedTooLarge(Math.floor(maxBytes / 2 ** 20))
 }
 
 /** Throws as soon as the entry inflates past the size that it declares. */
@@ -36,10 +41,12 @@ export async function unpackWorkbook(content: Buffer): Promise<WorkbookPart[]> {
 
   // Entries may share compressed data, so that counts too.
   const sizes = entries.map((entry) => Math.max(entry.uncompressedSize, entry.compressedSize))
-  const maxBytes = getMaxUnpackedBytes(content.length)
-  if (sizes.reduce((sum, size) => sum + size, 0) > maxBytes) {
-    throw fileErrors.unpackedTooLarge(Math.floor(maxBytes / 2 ** 20))
-  }
+  assertUnpackedSize(
+    content.length,
+    sizes.reduce((sum, size) => sum + size, 0),
+  )
+  // An incompressible entry would otherwise raise the limit for a zip bomb beside it.
+  for (const entry of entries) assertUnpackedSize(entry.compressedSize, entry.uncompressedSize)
   if (entries.some((entry) => entry.isEncrypted())) throw fileErrors.passwordProtected()
   if (!entries.some((entry) => /^xl\/workbook\d*\.xml$/i.test(entry.fileName))) {
     throw fileErrors.unsupportedFormat()
