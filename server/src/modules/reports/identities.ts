@@ -21,7 +21,7 @@ function selectPossibleRenames(candidates: HandleUpdate[], index: CreatorIndex):
   const releasedHandles = new Set([...renamesByHandle.values()].map((item) => item.formerHandle))
   for (const { handle } of candidates) {
     if (!index.byHandle.has(handle) || releasedHandles.has(handle)) continue
-    // A dropped rename keeps its former handle, which blocks the rename that wanted that one.
+    // A dropped rename keeps its former handle, which blocks the rename to that handle.
     let blockedRename = renamesByHandle.get(handle)
     while (blockedRename) {
       renamesByHandle.delete(blockedRename.handle)

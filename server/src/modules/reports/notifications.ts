@@ -1,13 +1,8 @@
 import type { Context } from '../../context.js'
-import type { Language } from '../../http/language.js'
+import { formatMonthName, formatNumber } from '../../lib/format.js'
 import { formatRupiah } from '../../lib/money.js'
 import type { Month } from '../../lib/months.js'
 import { createNotification } from '../notifications/create.js'
-
-function formatMonthName(month: Month, language: Language): string {
-  const options = { month: 'long', year: 'numeric', timeZone: 'UTC' } as const
-  return new Date(`${month}-01`).toLocaleDateString(language, options)
-}
 
 export function notifyReportMissing(
   context: Context,
@@ -38,7 +33,7 @@ export function notifyReportImported(
   month: Month,
   { creatorCount, netIdr }: { creatorCount: number; netIdr: bigint },
 ): Promise<void> {
-  const count = creatorCount.toLocaleString('id-ID')
+  const count = formatNumber(creatorCount)
   return createNotification(context, {
     agencyId,
     kind: 'report',
