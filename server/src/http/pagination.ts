@@ -18,10 +18,12 @@ export function createPageSchema<Item extends z.ZodType>(item: Item) {
 }
 
 const integerTextSchema = z.string().regex(/^-?\d{1,18}$/)
+/** PostgreSQL has no year 0. */
+const instantTextSchema = z.iso.datetime().refine((text) => !text.startsWith('0000'))
 
 function getCursorValueSchema(column: PgColumn): z.ZodType<string> {
   if (column.getSQLType() === 'uuid') return idSchema
-  if (column.dataType === 'date') return z.iso.datetime()
+  if (column.dataType === 'date') return instantTextSchema
   return column.dataType === 'string' ? createTextInput(500, 0) : integerTextSchema
 }
 
