@@ -1,78 +1,84 @@
+import { randomBytes } from 'node:crypto'
 import sharp from 'sharp'
 import { expect, test } from 'vitest'
-import * as XLSX from 'xlsx'
-import { readPeakMegabytes } from '../dev/deployment/peak-memory.js'
+import { capMemoryGrowth, readPeakMegabytes } from '../dev/deployment/process-memory.js'
+import { createEditedWorkbook } from '../test/report-parser/support.js'
 import { MONTH, useDeployment } from './deployment.js'
 
-const MAX_PEAK_MEGABYTES = 600
+const MAX_GROWTH_MEGABYTES = 400
+const MEGABYTE = 2 ** 20
 
 const deployment = useDeployment()
 
-/** Returns a one-cell workbook after `editSheet` has rewritten its sheet's XML. */
-function createWorkbook(editSheet) {
-  const workbook = XLSX.utils.book_new(XLSX.utils.aoa_to_sheet([['handle']]), 'Sheet1')
-  const archive = XLSX.CFB.read(XLSX.write(workbook, { type: 'buffer' }), { type: 'buffer' })
-  const sheet = XLSX.CFB.find(archive, '/xl/worksheets/sheet1.xml')
-  XLSX.CFB.utils.cfb_add(
-    archive,
-    '/xl/worksheets/sheet1.xml',
-    editSheet(Buffer.from(sheet.content).toString()),
-  )
-  return Buffer.from(
-    XLSX.CFB.write(archive, { type: 'buffer', fileType: 'zip', compression: true }),
-  )
-}
-
 const uploadReport = (content) => (owner) => owner.upload('/reports', content, { month: MONTH })
 
-const CASES = {
-  'a zip bomb': async () =>
-    uploadReport(
-      createWorkbook((xml) => Buffer.concat([Buffer.from(xml), Buffer.alloc(400 * 2 ** 20, ' ')])),
-    ),
-  'a sheet with a huge declared range': async () =>
-    uploadReport(
-      createWorkbook((xml) =>
-        Buffer.from(
-          xml
-            .replace('ref="A1"', 'ref="A1:XFD1048576"')
-            .replace(
-              '</sheetData>',
-              '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>',
-            ),
-        ),
-      ),
-    ),
-  'a 100 MB report': async () => uploadReport(Buffer.alloc(100 * 2 ** 20, 'a')),
-  'a 50 MB JSON body': async () => (owner) =>
-    owner.call('POST', '/campaigns', { title: 'a'.repeat(50 * 2 ** 20) }),
-  async 'an image of 250 megapixels'() {
-    const image = await sharp({
-      create: { width: 27_000, height: 9000, channels: 3, background: 'white' },
-    })
-      .png({ palette: true, colours: 2, effort: 1 })
-      .toBuffer()
-    return (owner) => owner.upload('/promotions/images', image)
-  },
+function uploadWorkbookWithRows(rowsXml, extraParts) {
+  const appendRows = (xml) => xml.replace('</sheetData>', () => `${rowsXml}</sheetData>`)
+  return uploadReport(createEditedWorkbook(appendRows, extraParts))
 }
 
-test.each(Object.keys(CASES))(
-  '%s is refused within the memory cap while other requests go on',
-  async (name) => {
-    const send = await CASES[name]()
-    const startTime = performance.now()
-    let refusal
-    void send(deployment.owner).then(
-      () => (refusal = 'accepted'),
-      (error) => (refusal = error),
-    )
-    while (!refusal) await deployment.owner.call('GET', '/wallet')
+/** Returns 140 MB of cells, with enough random text among them to pass the compression check. */
+function createPaddedCells() {
+  const createBlock = () => `${'<c/>'.repeat(17_500)}<!--${randomBytes(1000).toString('hex')}-->`
+  return `<row>${Array.from({ length: 2000 }, createBlock).join('')}</row>`
+}
 
-    const peakMegabytes = readPeakMegabytes(deployment.servers[0])
-    console.log(
-      `${refusal.message} (${Math.round(performance.now() - startTime)} ms, peak ${peakMegabytes} MB)`,
-    )
-    expect([413, 422]).toContain(refusal.status)
-    expect(peakMegabytes).toBeLessThan(MAX_PEAK_MEGABYTES)
+async function uploadHugeImage() {
+  const image = await sharp({
+    create: { width: 27_000, height: 9000, channels: 3, background: 'white' },
+  })
+    .png({ palette: true, colours: 2, effort: 1 })
+    .toBuffer()
+  return (owner) => owner.upload('/promotions/images', image)
+}
+
+test.each([
+  [
+    'a zip bomb',
+    'report_unpacked_too_large',
+    () => uploadWorkbookWithRows(' '.repeat(400 * MEGABYTE)),
+  ],
+  [
+    'a zip bomb beside an incompressible image',
+    'report_unpacked_too_large',
+    () =>
+      uploadWorkbookWithRows(' '.repeat(150 * MEGABYTE), {
+        '/xl/media/image1.png': randomBytes(2 * MEGABYTE),
+      }),
+  ],
+  [
+    'a zip bomb with padding among its cells',
+    'report_too_many_cells',
+    () => uploadWorkbookWithRows(createPaddedCells()),
+  ],
+  [
+    'a sheet with a huge declared range',
+    'report_range_too_large',
+    () => uploadReport(createEditedWorkbook((xml) => xml.replace('A1:C2', 'A1:XFD1048576'))),
+  ],
+  ['a 100 MB report', 'file_too_large', () => uploadReport(Buffer.alloc(100 * MEGABYTE, 'a'))],
+  [
+    'a 50 MB JSON body',
+    'body_too_large',
+    () => (owner) => owner.call('POST', '/campaigns', { title: 'a'.repeat(50 * MEGABYTE) }),
+  ],
+  ['an image of 250 megapixels', 'image_too_many_pixels', uploadHugeImage],
+])(
+  '%s is refused as %s under the memory cap, while other requests go on',
+  async (_name, expectedCode, createRequest) => {
+    const [server] = deployment.servers
+    const sendRequest = await createRequest()
+    capMemoryGrowth(server, MAX_GROWTH_MEGABYTES)
+
+    const startTime = performance.now()
+    let outcome
+    void sendRequest(deployment.owner)
+      .catch((error) => error)
+      .then((result) => (outcome = result))
+    while (!outcome) await deployment.owner.call('GET', '/wallet')
+
+    const durationMs = Math.round(performance.now() - startTime)
+    console.log(`${outcome.message} (${durationMs} ms, peak ${readPeakMegabytes(server)} MB)`)
+    expect(outcome.body?.code).toBe(expectedCode)
   },
 )
