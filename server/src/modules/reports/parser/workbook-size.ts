@@ -32,23 +32,25 @@ function countRowsWithTag(xml: Buffer, valueTag: string): number {
   return rowCount
 }
 
-function countElements(xml: Buffer): number {
+/** Parsing time follows the number of elements in any part, such as the shared strings. */
+function assertElementCount(parts: WorkbookPart[]): void {
   let elementCount = 0
-  for (let index = 0; index < xml.length; index++) {
-    if (xml[index] === LESS_THAN_BYTE && xml[index + 1] !== SLASH_BYTE) elementCount += 1
+  for (const { content } of parts) {
+    for (let index = 0; index < content.length; index++) {
+      if (content[index] !== LESS_THAN_BYTE || content[index + 1] === SLASH_BYTE) continue
+      elementCount += 1
+      if (elementCount > MAX_ELEMENT_COUNT) throw fileErrors.tooManyCells()
+    }
   }
-  return elementCount
 }
 
 /** Refuses an oversized workbook from its raw XML, before the slow cell parsing starts. */
 export function assertWorkbookSize(parts: WorkbookPart[]): void {
+  assertElementCount(parts)
   for (const { content } of parts.filter(isWorksheet)) {
     if (['</v>', '</is>'].some((tag) => countRowsWithTag(content, tag) > MAX_SHEET_ROW_COUNT)) {
       throw fileErrors.tooManyRows()
     }
     assertDeclaredRange(content)
   }
-  // Parsing time follows the number of elements in any part, such as the shared strings.
-  const elementCount = parts.reduce((sum, part) => sum + countElements(part.content), 0)
-  if (elementCount > MAX_ELEMENT_COUNT) throw fileErrors.tooManyCells()
 }
