@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
-import { createTestAgency } from '../support/test-agency.js'
+import { saveBonusLevels } from '../../src/modules/bonus-levels/service.js'
+import { createTestAgency, LEVEL_1 } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
 
 const server = useTestServer()
@@ -36,6 +37,21 @@ test('the latest imported month is shown with its commission', async () => {
 test('the chart reaches back 12 months', async () => {
   const { months } = await getHome(await createAgencyWithMonths(['2025-12', '2026-01', '2026-12']))
   expect(months.map(({ month }) => month)).toEqual(['2026-12', '2026-01'])
+})
+
+test('the chart ends at the current month although a later one is imported', async () => {
+  const { months } = await getHome(await createAgencyWithMonths(['2026-12', '2027-01', '2027-02']))
+  expect(months.map(({ month }) => month)).toEqual(['2027-01', '2026-12'])
+})
+
+test.each([
+  [undefined, false],
+  [[], false],
+  [[LEVEL_1], true],
+])('with the levels %o, hasBonusLevels is %s', async (levels, expected) => {
+  const agency = await createTestAgency(server)
+  if (levels) await saveBonusLevels(server.context, agency.id, levels)
+  expect((await getHome(agency)).hasBonusLevels).toBe(expected)
 })
 
 test('creators who have left are not counted', async () => {

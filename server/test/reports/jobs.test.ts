@@ -22,12 +22,8 @@ const CSV = createCsv('dinda,100,1,1')
 test.each([
   ['2027-01-05T16:59:59Z', null],
   ['2027-01-05T17:00:00Z', MONTH],
-])('at %s, the missing month in Jakarta is %s', async (instant, expectedMonth) => {
-  const agency = await createTestAgency(server)
-  server.clock.set(instant)
-  expect(await findMissingReportMonth(server.context, agency.id, 'Asia/Jakarta')).toBe(
-    expectedMonth,
-  )
+])('at %s, the missing month in Jakarta is %s', (instant, expectedMonth) => {
+  expect(findMissingReportMonth([], new Date(instant), 'Asia/Jakarta')).toBe(expectedMonth)
 })
 
 test('the reminder is sent once, and only to agencies without a full report', async () => {

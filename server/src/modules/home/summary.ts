@@ -1,61 +1,53 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
+import { getFirstRow } from '../../db/rows.js'
 import { shiftMonth } from '../../lib/months.js'
 import type { Session } from '../auth/sessions.js'
-import { getBonusLevels } from '../bonus-levels/service.js'
+import { levelTables } from '../bonus-levels/tables.js'
 import { getCreatorCounts } from '../creators/counts.js'
-import { findDisplayedRecap } from '../recaps/displayed-recap.js'
-import { recaps, type Recap } from '../recaps/tables.js'
+import { listMonthlyFigures, type MonthlyFigures } from '../recaps/displayed-recap.js'
 import { findMissingReportMonth } from '../reports/reminder.js'
-import { getBalance } from '../wallet/ledger.js'
+import { wallets } from '../wallet/tables.js'
 import type { homeOutput } from './schemas.js'
 
 const CHART_MONTH_COUNT = 12
 
-const chartRecapsQuery = definePreparedQuery('chart_recaps', (db) =>
+const agencyStateQuery = definePreparedQuery('home_agency_state', (db) =>
   db
-    .select()
-    .from(recaps)
-    .where(
-      and(
-        eq(recaps.agencyId, sql.placeholder('agencyId')),
-        between(recaps.month, sql.placeholder('firstMonth'), sql.placeholder('lastMonth')),
-      ),
-    )
-    .orderBy(desc(recaps.month)),
+    .select({
+      balanceIdr: wallets.balanceIdr,
+      hasBonusLevels: sql<boolean>`coalesce(jsonb_array_length(${levelTables.levels}), 0) > 0`,
+    })
+    .from(wallets)
+    .leftJoin(levelTables, eq(levelTables.agencyId, wallets.agencyId))
+    .where(eq(wallets.agencyId, sql.placeholder('agencyId'))),
 )
 
-async function listChartRecaps(
-  context: Context,
-  { agencyId, timeZone }: Session,
-): Promise<Recap[]> {
-  const displayedRecap = await findDisplayedRecap(context, agencyId, timeZone)
-  if (!displayedRecap) return []
-  const lastMonth = displayedRecap.month
+/** Keeps the displayed month, which is the first of `allMonths`, and the 11 before it. */
+function selectChartMonths(allMonths: MonthlyFigures[]): MonthlyFigures[] {
+  const lastMonth = allMonths[0]?.month
+  if (!lastMonth) return []
   const firstMonth = shiftMonth(lastMonth, 1 - CHART_MONTH_COUNT)
-  return chartRecapsQuery(context.db).execute({ agencyId, firstMonth, lastMonth })
+  return allMonths.filter(({ month }) => month >= firstMonth && month <= lastMonth)
 }
 
 export async function getHomeSummary(
   context: Context,
-  session: Session,
+  { agencyId, timeZone }: Session,
 ): Promise<z.input<typeof homeOutput>> {
-  const [balanceIdr, months, creatorCounts, levels, missingReportMonth] = await Promise.all([
-    getBalance(context, session.agencyId),
-    listChartRecaps(context, session),
-    getCreatorCounts(context, session.agencyId, session.timeZone),
-    getBonusLevels(context, session.agencyId),
-    findMissingReportMonth(context, session.agencyId, session.timeZone),
+  const [stateRows, allMonths, creatorCounts] = await Promise.all([
+    agencyStateQuery(context.db).execute({ agencyId }),
+    listMonthlyFigures(context, agencyId, timeZone),
+    getCreatorCounts(context, agencyId, timeZone),
   ])
   return {
-    balanceIdr,
-    month: months[0]?.month ?? null,
-    months,
+    ...getFirstRow(stateRows),
+    month: allMonths[0]?.month ?? null,
+    months: selectChartMonths(allMonths),
     creatorCount: creatorCounts.active + creatorCounts.inactive,
     joinedCreatorCount: creatorCounts.joinedThisMonth,
-    hasBonusLevels: levels.length > 0,
-    missingReportMonth,
+    missingReportMonth: findMissingReportMonth(allMonths, context.clock.now(), timeZone),
   }
 }

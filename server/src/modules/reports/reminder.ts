@@ -1,23 +1,21 @@
-import type { Context } from '../../context.js'
 import { defineJob } from '../../jobs/job.js'
 import { getDayOfMonth, type Month } from '../../lib/months.js'
 import { agencies } from '../agencies/tables.js'
-import { findRecap } from '../recaps/store.js'
+import { listMonthlyFigures, type MonthlyFigures } from '../recaps/displayed-recap.js'
 import { getLastMonth } from './coverage.js'
 import { notifyReportMissing } from './notifications.js'
 
 const FIRST_REMINDER_DAY = 6
 
 /** Returns last month from the 6th in `timeZone` until that month has a full report. */
-export async function findMissingReportMonth(
-  context: Context,
-  agencyId: string,
+export function findMissingReportMonth(
+  importedMonths: MonthlyFigures[],
+  now: Date,
   timeZone: string,
-): Promise<Month | null> {
-  const now = context.clock.now()
+): Month | null {
   if (getDayOfMonth(now, timeZone) < FIRST_REMINDER_DAY) return null
   const lastMonth = getLastMonth(now, timeZone)
-  const recap = await findRecap(context, agencyId, lastMonth)
+  const recap = importedMonths.find(({ month }) => month === lastMonth)
   return recap && !recap.isProvisional ? null : lastMonth
 }
 
@@ -30,7 +28,8 @@ export const remindMissingReportsJob = defineJob({
       .select({ id: agencies.id, timeZone: agencies.timeZone })
       .from(agencies)
     for (const agency of rows) {
-      const month = await findMissingReportMonth(context, agency.id, agency.timeZone)
+      const importedMonths = await listMonthlyFigures(context, agency.id, agency.timeZone)
+      const month = findMissingReportMonth(importedMonths, context.clock.now(), agency.timeZone)
       if (month) await notifyReportMissing(context, agency.id, month)
     }
   },
