@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { expect, test, vi } from 'vitest'
-import { RefusedError, runConcurrently } from '../dev/deployment/api-caller.js'
+import { HttpStatusError, runConcurrently } from '../dev/deployment/api-caller.js'
 import {
   createCsv,
   importCreators,
@@ -13,7 +13,7 @@ import {
 
 const deployment = useDeployment()
 
-/** Kills and restarts the servers in turn until `work` ends. Returns how many requests it cut off. */
+/** Kills and restarts the servers in turn until `work` ends. Returns how many requests it interrupted. */
 async function runWhileKilling(work) {
   let isDone = false
   let retryCount = 0
@@ -22,7 +22,7 @@ async function runWhileKilling(work) {
       try {
         return await send(index % 2 ? deployment.owner : deployment.secondOwner)
       } catch (error) {
-        if (error instanceof RefusedError) throw error
+        if (error instanceof HttpStatusError) throw error
         if (error.cause?.code !== 'ECONNREFUSED') retryCount += 1
       }
     }
@@ -53,7 +53,7 @@ test('1,000 approvals with retries are each paid and announced once', async () =
     }),
   )
 
-  console.log(`${retryCount} requests were cut off and retried`)
+  console.log(`${retryCount} requests were interrupted and retried`)
   expect(retryCount).toBeGreaterThan(0)
   expect((await deployment.owner.call('GET', '/wallet')).balanceIdr).toBe(
     OPENING_BALANCE_IDR - 1000 * 10_000,
@@ -87,7 +87,7 @@ test('a month is always one whole import while servers are killed during imports
     }
   })
 
-  console.log(`${retryCount} requests were cut off and retried`)
+  console.log(`${retryCount} requests were interrupted and retried`)
   expect(retryCount).toBeGreaterThan(0)
   expect((await deployment.owner.call('GET', `/recaps/${MONTH}`)).totals.diamonds).toBe(
     rowCount * 30,

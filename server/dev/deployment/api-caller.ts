@@ -7,7 +7,7 @@ import { TEST_LOGINS } from '../demo/logins.js'
 // eslint-disable-next-line @typescript-eslint/no-explicit-any
 export type Json = any
 
-export class RefusedError extends Error {
+export class HttpStatusError extends Error {
   constructor(
     readonly status: number,
     readonly body: Json,
@@ -23,7 +23,7 @@ export class ApiCaller {
     readonly token = DEV_PLATFORM_API_KEY,
   ) {}
 
-  /** Throws `RefusedError` for any status but 200. */
+  /** Throws `HttpStatusError` for any status but 200. */
   async call(
     method: string,
     path: string,
@@ -42,7 +42,7 @@ export class ApiCaller {
     })
     const isJson = response.headers.get('content-type')?.includes('json')
     const result = await (isJson ? response.json() : response.arrayBuffer())
-    if (!response.ok) throw new RefusedError(response.status, result)
+    if (!response.ok) throw new HttpStatusError(response.status, result)
     return result
   }
 

@@ -60,10 +60,10 @@ describe('PUT /platform/creators/{id}', () => {
     })
   })
 
-  it('sets a stated status and clears a bank label that is null', async () => {
+  it.each([{ status: 'left' }, { bankLabel: null }])('applies the change %o', async (change) => {
     await putCreator({ bankLabel: 'BCA •••• 4471' }).expect(200)
-    await putCreator({ status: 'left', bankLabel: null }).expect(200)
-    expect(await getProfile()).toMatchObject({ status: 'left', bankLabel: null })
+    await putCreator(change).expect(200)
+    expect(await getProfile()).toMatchObject(change)
   })
 
   it('keeps former handles as aliases, but never the current one', async () => {
@@ -100,10 +100,15 @@ describe('PUT /platform/creators/{id}', () => {
     expect(await getProfile()).toMatchObject({ handle: 'dinda.ayu', aliases: [] })
   })
 
-  it('allows the same handle in another agency, but no move to it', async () => {
+  it('allows the same handle in another agency', async () => {
     const otherAgency = await createTestAgency(server, { hasPin: false })
     await putCreator().expect(200)
     await putCreator({ agencyId: otherAgency.id }, randomUUID()).expect(200)
+  })
+
+  it('refuses a move to another agency', async () => {
+    const otherAgency = await createTestAgency(server, { hasPin: false })
+    await putCreator().expect(200)
     const response = await putCreator({ agencyId: otherAgency.id }).expect(409)
     expect(response.body).toMatchObject({ code: 'immutable_field', field: 'agencyId' })
   })

@@ -53,18 +53,18 @@ function sendRequest(client, routeName, body) {
   return client[method](path.replace(/{\w+}/g, randomUUID()), body)
 }
 
-async function listAdmittingRoutes(client, names) {
+async function listRoutesThatAuthenticate(client, names) {
   const responses = await Promise.all(names.map((name) => sendRequest(client, name)))
   return names.filter((_, index) => responses[index].status !== 401)
 }
 
 test('every route that is not listed as public refuses an anonymous request', async () => {
-  expect(await listAdmittingRoutes(server.anonymous, guardedRoutes)).toEqual([])
+  expect(await listRoutesThatAuthenticate(server.anonymous, guardedRoutes)).toEqual([])
 })
 
 test("every platform route refuses an owner's token", async () => {
   expect(
-    await listAdmittingRoutes(
+    await listRoutesThatAuthenticate(
       await createTestAgency(server),
       guardedRoutes.filter(isPlatformRoute),
     ),
@@ -73,7 +73,7 @@ test("every platform route refuses an owner's token", async () => {
 
 test('every owner route refuses the platform key', async () => {
   expect(
-    await listAdmittingRoutes(
+    await listRoutesThatAuthenticate(
       server.platform,
       guardedRoutes.filter((name) => !isPlatformRoute(name)),
     ),

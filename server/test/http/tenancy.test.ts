@@ -29,15 +29,15 @@ const SHARED_PREFIX = '/prospects/'
 const FUTURE_TIME = '2027-02-01T00:00:00Z'
 
 const server = useTestServer()
-let outsider
+let otherAgency
 let body
 
 beforeAll(async () => {
   server.clock.set(TEST_TIME)
   await seedDemoDataIfEmpty(server.context)
-  outsider = await createTestAgency(server, { balanceIdr: 1e9 })
-  const creator = await outsider.createCreator()
-  await outsider.seedRecap('2026-12', [{ creatorId: creator.id }])
+  otherAgency = await createTestAgency(server, { balanceIdr: 1e9 })
+  const creator = await otherAgency.createCreator()
+  await otherAgency.seedRecap('2026-12', [{ creatorId: creator.id }])
   // One body that passes the validation of every route below.
   body = {
     ugcEnabled: false,
@@ -76,8 +76,8 @@ test.each(routesWithId)(
       .replace('{id}', rows[0].id)
       .replace('{month}', '2026-12')
       .replace('{rowNumber}', '2')
-    const headers = guard === 'pin' ? await outsider.authorise(method, filledPath, body) : {}
-    const response = await outsider[method](filledPath, body).set(headers)
+    const headers = guard === 'pin' ? await otherAgency.authorise(method, filledPath, body) : {}
+    const response = await otherAgency[method](filledPath, body).set(headers)
     expect(response.status).toBe(404)
   },
 )

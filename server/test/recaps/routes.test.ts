@@ -61,9 +61,12 @@ describe('GET /recaps/{month}', () => {
     })
   })
 
-  it('answers 404 for a month without a report, and 400 for a malformed one', async () => {
+  it('answers 404 for a month without a report', async () => {
     await agency.get('/recaps/2026-11').expect(404)
     await agency.get('/recaps/2026-11/creators').expect(404)
+  })
+
+  it('answers 400 for a malformed month', async () => {
     await agency.get('/recaps/2026-13').expect(400)
   })
 })

@@ -111,7 +111,7 @@ test('a month without a diamond rate is refused', async () => {
 
 test('a file with no usable row cannot be confirmed', async () => {
   const agency = await createTestAgency(server)
-  const { id } = await previewReport(agency, createCsv('stranger,100,1,1'))
+  const { id } = await previewReport(agency, createCsv('unknown,100,1,1'))
   expect((await confirmReport(agency, id).expect(422)).body.code).toBe('no_usable_rows')
   expect(await listItems(agency, '/reports')).toEqual([])
 })

@@ -25,7 +25,7 @@ async function createAgencyWithIds() {
 
 test('an unknown handle is skipped and its diamonds are stated', async () => {
   const { agency } = await createAgencyWithIds()
-  const preview = await previewReport(agency, createCsv('@Dinda,100,1,1', 'stranger,70,1,1'))
+  const preview = await previewReport(agency, createCsv('@Dinda,100,1,1', 'unknown,70,1,1'))
   expect(preview).toMatchObject({ skippedRowCount: 1, skippedDiamonds: 70, unknownCreatorCount: 1 })
   await confirmReport(agency, preview.id).expect(200)
   expect(await getRecapColumn(agency, 'diamonds')).toEqual({ dinda: 100 })

@@ -22,13 +22,16 @@ const MAPPING = {
   durationUnit: 'minutes',
 }
 
-test('rows are paginated with problems first, and can be filtered', async () => {
+async function previewRowsWithProblems() {
   const agency = await createTestAgency(server)
   await agency.createCreator({ handle: 'dinda' })
   await agency.createCreator({ handle: 'raka' })
   const csv = createCsv('dinda,1,1,1', 'bayu,-5,1,1', 'raka,1,1,1', 'yoga,1,1,1')
-  const { id } = await previewReport(agency, csv)
+  return { agency, id: (await previewReport(agency, csv)).id }
+}
 
+test('rows are paginated with problems first', async () => {
+  const { agency, id } = await previewRowsWithProblems()
   const firstPage = (await agency.get(`/reports/${id}/rows?limit=3`)).body
   expect(firstPage.items).toMatchObject([
     { rowNumber: 3, problem: { code: 'negative', field: 'diamonds', cell: 'B3', text: '-5' } },
@@ -37,6 +40,10 @@ test('rows are paginated with problems first, and can be filtered', async () => 
   ])
   const secondPage = await listItems(agency, `/reports/${id}/rows?cursor=${firstPage.nextCursor}`)
   expect(secondPage).toMatchObject([{ rowNumber: 4 }])
+})
+
+test('rows can be filtered to those that are ready', async () => {
+  const { agency, id } = await previewRowsWithProblems()
   expect(await listItems(agency, `/reports/${id}/rows?filter=ready`)).toHaveLength(2)
 })
 
