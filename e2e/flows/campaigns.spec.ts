@@ -29,7 +29,7 @@ async function sendSubmission(
 const getBalance = async (backend: Backend, owner: Account): Promise<number> =>
   (await backend.callAsOwner(owner, 'GET', '/wallet')).balanceIdr
 
-test('acceptance 7: the total is shown, and a short balance blocks publishing', async ({
+test('acceptance 7: the total is shown, and an insufficient balance blocks publishing', async ({
   app,
   backend,
 }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import type { Account, Backend } from '../support/backend'
 import { test } from '../support/fixtures'
 import { captureScreen, saveScreenshot } from '../support/screenshots'
@@ -25,6 +26,10 @@ test('campaign-form', async ({ app, page, backend }) => {
   await app.getField('Quota').fill('30')
   await app.getButton('Top up').waitFor()
   await saveScreenshot(page, 'campaign-form-blocked')
+  await app.getField('Reward per approval').fill('999999999999999')
+  await app.getText('That amount is above the limit.').waitFor()
+  await saveScreenshot(page, 'campaign-form-above-limit')
+  await app.getField('Reward per approval').fill('50000')
   await app.getField('Quota').fill('18')
   await app.getButton('Publish').click()
   await saveScreenshot(page, 'campaign-form-pin')
@@ -42,7 +47,9 @@ test('campaign-review', async ({ app, page, backend, demoOwner }) => {
 })
 
 test('campaign-closed', async ({ app, page, demoOwner }) => {
-  await app.openAs(demoOwner, '/campaigns?status=closed')
+  await app.openAs(demoOwner, '/campaigns?status=draft')
+  await saveScreenshot(page, 'campaigns-drafts')
+  await page.getByRole('tab', { name: 'Closed' }).click()
   await saveScreenshot(page, 'campaigns-closed')
   await app.getButton(/refunded/).click()
   await page.getByRole('tab', { name: /^Rejected/ }).click()
@@ -59,8 +66,24 @@ test('campaign-long', async ({ app, page, backend }) => {
     quota: 1,
     deadline: new Date(Date.now() + 86_400_000),
   })
-  await backend.callWithPin(owner, 'POST', `/campaigns/${id}/publish`, { totalIdr })
   await page.setViewportSize({ width: 320, height: 844 })
+  await app.openAs(owner, `/campaign-form/${id}`, { language: 'id' })
+  await saveScreenshot(page, 'campaign-long-draft')
+
+  await backend.callWithPin(owner, 'POST', `/campaigns/${id}/publish`, { totalIdr })
   await app.openAs(owner, `/campaigns/${id}`, { language: 'id' })
-  await saveScreenshot(page, 'campaign-long')
+  await saveScreenshot(page, 'campaign-long-empty')
+
+  const displayName = 'Ni Luh Putu Ayu Kusumawardhani Saraswati'
+  for (const handle of ['kusumawardhani', 'saraswati']) {
+    await backend.callPlatform('PUT', `/submissions/${randomUUID()}`, {
+      campaignId: id,
+      creatorId: await backend.createCreator(owner, handle, displayName),
+      contentUrl: `https://video.example/${handle}`,
+    })
+  }
+  await app.getButton('Pilih semua').click()
+  await saveScreenshot(page, 'campaign-long-over-quota')
+  await app.open('/campaigns')
+  await saveScreenshot(page, 'campaigns-long')
 })

@@ -40,6 +40,8 @@ test('promotion-form-steps', async ({ app, page, backend }) => {
   await page.screenshot({ path: 'screenshots/promotion-form-generating.png' })
   await expect(app.getButton('Regenerate')).toBeEnabled()
   await saveScreenshot(page, 'promotion-form-generated')
+  await app.getField('Title').fill('Open audition for singers and dancers 2027')
+  await saveScreenshot(page, 'promotion-form-outdated-banner')
   await app.getButton('Submit for review').click()
   await saveScreenshot(page, 'promotion-form-pin')
 })

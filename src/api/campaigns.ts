@@ -8,17 +8,18 @@ export type Submission = ItemOf<'/campaigns/{id}/submissions'>
 export type Rejection = BodyOf<'post', '/submissions/reject'>
 
 export const campaignsApi = {
-  list: (status: Campaign['status']) => createRequest('get', '/campaigns', { query: { status } }),
-  get: (id: string) => createRequest('get', '/campaigns/{id}', { params: { id } }),
+  listCampaigns: (status: Campaign['status']) =>
+    createRequest('get', '/campaigns', { query: { status } }),
+  getCampaign: (id: string) => createRequest('get', '/campaigns/{id}', { params: { id } }),
   getQuote: (rewardIdr: number, quota: number) =>
     createRequest('get', '/campaign-quote', { query: { rewardIdr, quota } }),
   createDraft: (body: CampaignTerms) => createRequest('post', '/campaigns', { body }),
   updateDraft: (id: string, body: CampaignTerms) =>
     createRequest('put', '/campaigns/{id}', { params: { id }, body }),
   deleteDraft: (id: string) => createRequest('delete', '/campaigns/{id}', { params: { id } }),
-  publish: (id: string, totalIdr: number) =>
+  publishCampaign: (id: string, totalIdr: number) =>
     createRequest('post', '/campaigns/{id}/publish', { params: { id }, body: { totalIdr } }),
-  close: (id: string) =>
+  closeCampaign: (id: string) =>
     createRequest('post', '/campaigns/{id}/close', { params: { id }, body: {} }),
   listSubmissions: (id: string, status: Submission['status']) =>
     createRequest('get', '/campaigns/{id}/submissions', { params: { id }, query: { status } }),

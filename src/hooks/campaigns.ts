@@ -13,17 +13,18 @@ import { useDebouncedValue } from './useDebouncedValue'
 import { useWrite, type Write } from './useWrite'
 
 export function useCampaigns(status: Campaign['status']): ListQuery<Campaign> {
-  return useApiList(campaignsApi.list(status))
+  return useApiList(campaignsApi.listCampaigns(status))
 }
 
 export function useCampaign(id: string): UseQueryResult<Campaign> {
-  return useApiQuery(campaignsApi.get(id))
+  return useApiQuery(campaignsApi.getCampaign(id))
 }
 
 export type LiveQuote = {
   query: UseQueryResult<CampaignQuote>
+  /** True if both the reward and the quota are valid. */
   hasBudget: boolean
-  /** Unset while `query` still shows the quote for an earlier reward or quota. */
+  /** Undefined while `query` holds the quote for an earlier reward or quota. */
   current?: CampaignQuote
 }
 
@@ -45,7 +46,10 @@ export function useLiveQuote(rewardIdr: number, quota: number): LiveQuote {
 
 /** The next screen must not start from the cached earlier version, which a form would copy. */
 function cacheCampaign(campaign: Campaign): void {
-  queryClient.setQueryData(createQueryOptions(campaignsApi.get(campaign.id)).queryKey, campaign)
+  queryClient.setQueryData(
+    createQueryOptions(campaignsApi.getCampaign(campaign.id)).queryKey,
+    campaign,
+  )
 }
 
 type DraftCallbacks = {
@@ -70,7 +74,7 @@ export function useDraftWrites(
   const [draftId, setDraftId] = useState(initialId)
 
   const publish = useWrite({
-    request: ({ id, totalIdr }: Campaign) => campaignsApi.publish(id, totalIdr),
+    request: ({ id, totalIdr }: Campaign) => campaignsApi.publishCampaign(id, totalIdr),
     pin: ({ title, totalIdr }) => ({
       title: t('campaigns.form.publishTitle'),
       amountIdr: totalIdr,
@@ -115,7 +119,7 @@ export function useDeleteDraft(onSuccess: () => void): Write<string> {
 export function useCloseCampaign(): Write<Campaign> {
   const { t } = useTranslation()
   return useWrite({
-    request: ({ id }: Campaign) => campaignsApi.close(id),
+    request: ({ id }: Campaign) => campaignsApi.closeCampaign(id),
     pin: ({ title, heldIdr }) => ({
       title: t('campaigns.detail.closeTitle'),
       amountIdr: heldIdr,

@@ -26,17 +26,17 @@ function getGenerationPhase(image: BannerImage | undefined): BannerPhase | undef
   return image?.status === 'queued' || image?.status === 'generating' ? image.status : undefined
 }
 
-/** Polls the image that `started` describes until it is ready or has failed. */
-function useGeneratedImage(started: BannerImage | undefined): BannerImage | undefined {
-  const { data } = useApiQuery(promotionsApi.getImage(started?.id ?? ''), {
-    enabled: started !== undefined,
+/** Polls `queuedImage` until its status is `ready` or `failed`. */
+function useGeneratedImage(queuedImage: BannerImage | undefined): BannerImage | undefined {
+  const { data } = useApiQuery(promotionsApi.getImage(queuedImage?.id ?? ''), {
+    enabled: queuedImage !== undefined,
     refetchInterval: ({ state }) =>
-      getGenerationPhase(state.data ?? started) !== undefined && POLL_INTERVAL_MS,
+      getGenerationPhase(state.data ?? queuedImage) !== undefined && POLL_INTERVAL_MS,
   })
-  return started && (data ?? started)
+  return queuedImage && (data ?? queuedImage)
 }
 
-/** The image of a promotion that is being written: uploaded, or generated from its title. */
+/** The image of an unsubmitted promotion: uploaded, or generated from its title. */
 export function useBannerDraft(): BannerDraft {
   const { t } = useTranslation()
   const { images } = useServices()

@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import type { BannerImage } from '@/api/promotions'
 import { Refusal } from '../../dev/in-memory-api'
 import { createTestApi, enterPin, pressButton, renderApp } from '../support/render-app'
+import { spyOnRenders } from '../support/render-spy'
 
 const IMAGE: BannerImage = {
   id: 'image-1',
@@ -10,6 +11,8 @@ const IMAGE: BannerImage = {
   imageUrl: 'https://sanggar.test/banner-images/1',
 }
 const QUOTE = { days: 7, dayPriceIdr: 100_000, costIdr: 700_000, shortfallIdr: 0 }
+
+afterEach(() => jest.restoreAllMocks())
 
 async function renderFormWithBanner() {
   const api = createTestApi()
@@ -26,7 +29,9 @@ async function renderFormWithBanner() {
 test('the PIN sheet warns when the purchase leaves less than is owed', async () => {
   await renderFormWithBanner()
   await pressButton('Submit for review')
-  await screen.findByText('This leaves Rp 300.000, less than the Rp 400.000 owed to creators.')
+  expect(
+    await screen.findByText('This leaves Rp 300.000, less than the Rp 400.000 owed to creators.'),
+  ).toBeOnTheScreen()
 })
 
 test('a changed price refuses the quoted cost and shows the new one', async () => {
@@ -56,8 +61,38 @@ test('a failed regeneration keeps the earlier banner', async () => {
   expect(screen.getByLabelText('Banner preview')).toBeOnTheScreen()
 })
 
-test('editing the title points out that the banner shows the earlier one', async () => {
+test('editing the title warns that the banner shows the earlier one', async () => {
   await renderFormWithBanner()
   fireEvent.changeText(screen.getByLabelText('Title'), 'Showcase')
-  await waitFor(() => expect(screen.getByText(/shows the earlier title/)).toBeOnTheScreen())
+  expect(await screen.findByText(/shows the earlier title/)).toBeOnTheScreen()
+})
+
+test('a keystroke in Title renders only its field', async () => {
+  const spy = spyOnRenders()
+  await renderFormWithBanner()
+  await spy.changeText('Title', 'Auditions')
+  expect(spy.listRenderedLabels()).toEqual(['Title'])
+})
+
+test('a keystroke in Days updates the quote, and renders no other field or the screen', async () => {
+  const spy = spyOnRenders()
+  const api = await renderFormWithBanner()
+  api.on('get', '/promotions/quote', { ...QUOTE, days: 5, costIdr: 500_000 })
+  await spy.changeText('Days', '5')
+  await screen.findByText('Rp 500.000')
+  expect(spy.listRenderedLabels()).toEqual(['Days'])
+})
+
+test('a failed quote blocks submitting until its retry succeeds', async () => {
+  const api = createTestApi().on('get', '/promotions/quote', QUOTE)
+  api.setFault(500, '/promotions/quote')
+  await renderApp({ api, path: '/promotions/new' })
+  await screen.findByText(/^The server ran into a problem/)
+  expect(screen.getByRole('button', { name: 'Submit for review' })).toBeDisabled()
+
+  api.setFault(null)
+  await pressButton('Try again')
+
+  await screen.findByText('Rp 700.000')
+  expect(screen.getByRole('button', { name: 'Submit for review' })).toBeEnabled()
 })

@@ -54,6 +54,7 @@ export const campaignsTexts = {
     editDraft: 'Edit draft',
     type: 'Campaign type',
     title: 'Title',
+    titleExample: 'e.g. Best moments of the month',
     brief: 'Brief',
     reward: 'Reward per approval',
     quota: 'Quota',

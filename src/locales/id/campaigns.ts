@@ -57,6 +57,7 @@ export const campaignsTexts: typeof english = {
     editDraft: 'Ubah draf',
     type: 'Jenis kampanye',
     title: 'Judul',
+    titleExample: 'mis. Momen terbaik bulan ini',
     brief: 'Arahan',
     reward: 'Imbalan per kiriman',
     quota: 'Kuota',

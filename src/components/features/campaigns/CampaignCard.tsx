@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Campaign } from '@/api/campaigns'
+import { AvatarCardsSkeleton } from '@/components/features/common/AvatarCardsSkeleton'
 import { Avatar } from '@/components/primitives/Avatar'
 import { Badge } from '@/components/primitives/Badge'
 import { Card } from '@/components/primitives/Card'
 import { Pressable } from '@/components/primitives/Pressable'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { navigateTo } from '@/navigation/navigate'
 import { CAMPAIGN_TYPE_ICONS } from './campaign-types'
 import { describeQuota, describeSchedule, QuotaProgress } from './QuotaProgress'
+import { RewardLine } from './RewardLine'
 
 type Props = { campaign: Campaign }
 
@@ -17,9 +20,9 @@ export function CampaignCard({ campaign }: Props) {
   const { id, title, type, status, rewardIdr, pendingCount, refundIdr } = campaign
   const pending = pendingCount > 0 && t('campaigns.list.toReview', { pendingCount })
   const refund = refundIdr > 0 && t('campaigns.list.refunded', { refundIdr })
-  const terms = `${t(`campaigns.types.${type}.name`)} · ${t('campaigns.rewardEach', { rewardIdr })}`
   const details = [
-    terms,
+    t(`campaigns.types.${type}.name`),
+    t('campaigns.rewardEach', { rewardIdr }),
     pending,
     refund,
     describeQuota(campaign, t),
@@ -37,9 +40,7 @@ export function CampaignCard({ campaign }: Props) {
             <Text variant="bodyStrong" numberOfLines={2}>
               {title}
             </Text>
-            <Text variant="footnote" color="textSecondary">
-              {terms}
-            </Text>
+            <RewardLine campaign={campaign} />
             {refund && (
               <Text variant="footnoteStrong" color="success">
                 {refund}
@@ -55,5 +56,14 @@ export function CampaignCard({ campaign }: Props) {
         <QuotaProgress campaign={campaign} />
       </Card>
     </Pressable>
+  )
+}
+
+export function CampaignCardsSkeleton() {
+  return (
+    <AvatarCardsSkeleton>
+      <Skeleton className="h-1.5" />
+      <Skeleton className="h-3 w-1/3" />
+    </AvatarCardsSkeleton>
   )
 }

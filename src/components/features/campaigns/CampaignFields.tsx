@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -12,14 +11,18 @@ import { CampaignTypePicker } from './CampaignTypePicker'
 
 type Props = { control: CampaignControl }
 
-/** Memoised, since the editor renders for each new quote. */
-export const CampaignFields = memo(function CampaignFields({ control }: Props) {
+export function CampaignFields({ control }: Props) {
   const { t } = useTranslation()
   const { value: type, onChange: changeType } = useController({ control, name: 'type' }).field
   return (
     <>
       <CampaignTypePicker value={type} onChange={changeType} />
-      <FormTextField control={control} name="title" label={t('campaigns.form.title')} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('campaigns.form.title')}
+        placeholder={t('campaigns.form.titleExample')}
+      />
       <FormTextField
         control={control}
         name="brief"
@@ -50,4 +53,4 @@ export const CampaignFields = memo(function CampaignFields({ control }: Props) {
       />
     </>
   )
-})
+}

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Campaign } from '@/api/campaigns'
+import { WriteButton } from '@/components/features/common/WriteButton'
 import { Badge } from '@/components/primitives/Badge'
 import { Button } from '@/components/primitives/Button'
 import { Card } from '@/components/primitives/Card'
@@ -16,15 +17,15 @@ import { formatRupiah } from '@/lib/format'
 import { navigateTo } from '@/navigation/navigate'
 import { HoldBreakdown } from './HoldBreakdown'
 import { QuotaProgress } from './QuotaProgress'
+import { RewardLine } from './RewardLine'
 
 type Props = { campaign: Campaign }
 
 export function CampaignOverview({ campaign }: Props) {
   const { t } = useTranslation()
   const [isBriefOpen, setIsBriefOpen] = useState(false)
-  const { title, rewardIdr, pendingCount, isAcceptingSubmissions } = campaign
+  const { title, pendingCount, isAcceptingSubmissions } = campaign
   const isClosed = campaign.status === 'closed'
-  const typeName = t(`campaigns.types.${campaign.type}.name`)
   const phase = isClosed ? 'closed' : isAcceptingSubmissions ? 'open' : 'ended'
   return (
     <>
@@ -43,9 +44,7 @@ export function CampaignOverview({ campaign }: Props) {
             value={formatRupiah(isClosed ? campaign.refundIdr : campaign.heldIdr)}
             color={campaign.refundIdr > 0 ? 'success' : 'text'}
           />
-          <Text variant="footnote" color="textSecondary">
-            {typeName} · {t('campaigns.rewardEach', { rewardIdr })}
-          </Text>
+          <RewardLine campaign={campaign} />
         </View>
         <QuotaProgress campaign={campaign} />
         {isClosed && <HoldBreakdown campaign={campaign} />}
@@ -58,7 +57,7 @@ export function CampaignOverview({ campaign }: Props) {
           className="shrink grow"
         />
         {isAcceptingSubmissions && (
-          <Button
+          <WriteButton
             label={t('campaigns.detail.makeBanner')}
             icon="image"
             onPress={() => navigateTo('PromotionForm', { title })}

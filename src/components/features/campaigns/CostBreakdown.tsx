@@ -1,30 +1,29 @@
 import { useTranslation } from 'react-i18next'
-import { QueryContent } from '@/components/features/common/QueryContent'
+import { QuoteCard } from '@/components/features/common/QuoteCard'
 import { Card } from '@/components/primitives/Card'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { ValueRow } from '@/components/primitives/ValueRow'
-import type { LiveQuote } from '@/hooks/campaigns'
 import { formatDecimal, formatInteger, formatRupiah } from '@/lib/format'
+import { useFormQuote, type CampaignControl } from './campaign-form'
 
-type Props = { quote: LiveQuote }
+type Props = { control: CampaignControl }
 
-export function CostBreakdown({ quote }: Props) {
+export function CostBreakdown({ control }: Props) {
   const { t } = useTranslation()
-  const heading = <Text variant="overline">{t('campaigns.cost.title')}</Text>
+  const quote = useFormQuote(control)
+  const title = t('campaigns.cost.title')
   if (!quote.hasBudget) {
     return (
       <Card className="gap-1">
-        {heading}
+        <Text variant="overline">{title}</Text>
         <Text color="textSecondary">{t('campaigns.cost.prompt')}</Text>
       </Card>
     )
   }
   return (
-    <QueryContent query={quote.query} skeleton={<CardSkeleton lineCount={2} />}>
+    <QuoteCard title={title} query={quote.query} isStale={!quote.current}>
       {({ rewardIdr, quota, rewardsIdr, feePct, feeIdr, totalIdr }) => (
-        <Card aria-busy={!quote.current} className={quote.current ? '' : 'opacity-60'}>
-          {heading}
+        <>
           <ValueRow
             label={`${formatRupiah(rewardIdr)} × ${formatInteger(quota)}`}
             value={formatRupiah(rewardsIdr)}
@@ -37,8 +36,8 @@ export function CostBreakdown({ quote }: Props) {
           <Text variant="footnote" color="textSecondary">
             {t('campaigns.cost.refundNote')}
           </Text>
-        </Card>
+        </>
       )}
-    </QueryContent>
+    </QuoteCard>
   )
 }

@@ -6,7 +6,7 @@ import { formatDecimal, formatRupiah } from '@/lib/format'
 
 type Props = { campaign: Campaign }
 
-/** Where a published campaign's total went. */
+/** Splits a published campaign's total into rewards, fee, and the held or refunded amount. */
 export function HoldBreakdown({ campaign }: Props) {
   const { t } = useTranslation()
   return (

@@ -1,34 +1,25 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { QuoteNotice } from '@/components/features/common/QuoteNotice'
 import { WriteButton } from '@/components/features/common/WriteButton'
-import { Notice } from '@/components/primitives/Notice'
-import type { LiveQuote } from '@/hooks/campaigns'
-import { navigateTo } from '@/navigation/navigate'
+import { useFormQuote, type CampaignControl } from './campaign-form'
 
 type Props = {
-  quote: LiveQuote
+  control: CampaignControl
   pendingAction: 'save' | 'publish' | undefined
   onSave: () => void
-  onPublish: () => void
+  /** `quotedTotalIdr` is undefined if the reward or the quota is invalid. */
+  onPublish: (quotedTotalIdr: number | undefined) => void
 }
 
-export function PublishActions({ quote, pendingAction, onSave, onPublish }: Props) {
+export function PublishActions({ control, pendingAction, onSave, onPublish }: Props) {
   const { t } = useTranslation()
-  const shortfallIdr = quote.hasBudget ? (quote.query.data?.shortfallIdr ?? 0) : 0
+  const quote = useFormQuote(control)
   // Without a budget, Publish stays enabled so that a tap marks the missing fields.
-  const isBlocked = quote.hasBudget && (!quote.current || shortfallIdr > 0)
+  const isBlocked = quote.hasBudget && (!quote.current || quote.current.shortfallIdr > 0)
   return (
     <>
-      {shortfallIdr > 0 && (
-        <Notice
-          tone="accent"
-          message={t('errors.insufficient_balance', { shortfallIdr })}
-          action={{
-            label: t('common.topUp'),
-            onPress: () => navigateTo('TopUp', { amountIdr: shortfallIdr }),
-          }}
-        />
-      )}
+      {quote.hasBudget && <QuoteNotice query={quote.query} />}
       <View className="flex-row gap-2">
         <WriteButton
           label={t('campaigns.form.saveDraft')}
@@ -44,7 +35,7 @@ export function PublishActions({ quote, pendingAction, onSave, onPublish }: Prop
           size="large"
           isLoading={pendingAction === 'publish'}
           isDisabled={isBlocked || pendingAction === 'save'}
-          onPress={onPublish}
+          onPress={() => onPublish(quote.current?.totalIdr)}
           className="flex-1"
         />
       </View>

@@ -43,12 +43,13 @@ export function RejectSubmissionsSheet({ batch, onClose }: Props) {
       <Watch
         control={control}
         name="reason"
-        render={(reason) => (
+        compute={(reason) => (presets.includes(reason) ? reason : '')}
+        render={(selectedPreset) => (
           <ChipGroup
             label={t('campaigns.review.commonReasons')}
             layout="wrap"
             options={presets.map((preset) => ({ value: preset, label: preset }))}
-            value={reason}
+            value={selectedPreset}
             onChange={(preset) => setValue('reason', preset, { shouldValidate: true })}
           />
         )}

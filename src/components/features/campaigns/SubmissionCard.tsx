@@ -2,14 +2,16 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Submission } from '@/api/campaigns'
+import { AvatarCardsSkeleton } from '@/components/features/common/AvatarCardsSkeleton'
 import { Avatar } from '@/components/primitives/Avatar'
 import { Card } from '@/components/primitives/Card'
 import { CheckMark } from '@/components/primitives/CheckMark'
 import { Icon } from '@/components/primitives/Icon'
 import { ListRow } from '@/components/primitives/ListRow'
 import { Pressable } from '@/components/primitives/Pressable'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
-import { useLinkActions } from '@/hooks/useLinkActions'
+import { useBrowser } from '@/hooks/useBrowser'
 import { formatRecentTime } from '@/lib/dates'
 
 type Props = {
@@ -21,7 +23,7 @@ type Props = {
 
 export function SubmissionCard({ submission, selection, actions }: Props) {
   const { t } = useTranslation()
-  const { openInBrowser } = useLinkActions()
+  const { openUrl } = useBrowser()
   const { displayName: name, contentUrl, reason } = submission
   const creatorRow = (
     <ListRow
@@ -49,7 +51,7 @@ export function SubmissionCard({ submission, selection, actions }: Props) {
         <Pressable
           role="link"
           label={t('campaigns.review.previewOf', { name })}
-          onPress={() => openInBrowser(contentUrl)}
+          onPress={() => openUrl(contentUrl)}
           className="min-h-touch flex-row items-center gap-2 rounded bg-surfaceMuted px-3"
         >
           <Text variant="footnoteStrong">{t('campaigns.review.preview')}</Text>
@@ -66,5 +68,13 @@ export function SubmissionCard({ submission, selection, actions }: Props) {
         {actions}
       </View>
     </Card>
+  )
+}
+
+export function SubmissionCardsSkeleton() {
+  return (
+    <AvatarCardsSkeleton>
+      <Skeleton className="h-11" />
+    </AvatarCardsSkeleton>
   )
 }

@@ -50,6 +50,7 @@ export function useCampaignForm(draft?: Campaign): UseFormReturn<Values, unknown
   })
 }
 
+/** The caller renders on each change of the reward or the quota, so it must not be the screen. */
 export function useFormQuote(control: CampaignControl): LiveQuote {
   const [rewardIdr, quota] = useWatch({ control, name: ['rewardIdr', 'quota'] })
   const { shape } = campaignSchema

@@ -6,7 +6,7 @@ import { SectionLabel } from '@/components/primitives/SectionLabel'
 import { Text } from '@/components/primitives/Text'
 import { useLiveBanners } from '@/hooks/promotions'
 import { useBrowser } from '@/hooks/useBrowser'
-import { BannerPicture } from './BannerPicture'
+import { BannerImageView } from './BannerImageView'
 
 const SCREEN_PADDING = 32
 const CARD_GAP = 8
@@ -41,7 +41,7 @@ export function BannerCarousel() {
             onPress={() => openUrl(targetUrl)}
           >
             <Card variant="flush" style={{ width: cardWidth }}>
-              <BannerPicture imageUrl={imageUrl} />
+              <BannerImageView imageUrl={imageUrl} />
               <Text
                 variant="footnote"
                 color="textSecondary"

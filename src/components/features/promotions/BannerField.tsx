@@ -9,7 +9,7 @@ import { Spinner } from '@/components/primitives/Spinner'
 import { Text } from '@/components/primitives/Text'
 import { useAnnouncement } from '@/components/primitives/useAnnouncement'
 import type { BannerDraft, BannerPhase } from '@/hooks/useBannerDraft'
-import { BannerPicture } from './BannerPicture'
+import { BannerImageView } from './BannerImageView'
 
 /** A model reports no progress of its own, so the bar shows which step has been reached. */
 const PHASE_FRACTIONS: Record<BannerPhase, number> = {
@@ -23,7 +23,7 @@ function BannerPlaceholder({ phase }: { phase: BannerPhase | undefined }) {
   const label = t(`promotions.banner.phases.${phase ?? 'empty'}`)
   useAnnouncement(phase && label)
   return (
-    <BannerPicture imageUrl={null}>
+    <BannerImageView imageUrl={null}>
       {phase ? <Spinner /> : <Icon name="image" size="large" color="textSecondary" />}
       <Text variant="footnote" color="textSecondary" className="px-4 pt-1 text-center">
         {label}
@@ -33,33 +33,31 @@ function BannerPlaceholder({ phase }: { phase: BannerPhase | undefined }) {
           <ProgressBar label={label} fraction={PHASE_FRACTIONS[phase]} />
         </View>
       )}
-    </BannerPicture>
+    </BannerImageView>
   )
 }
 
 type Props = {
   draft: BannerDraft
-  title: string
   isRequiredErrorShown: boolean
   onGenerate: () => void
 }
 
-export function BannerField({ draft, title, isRequiredErrorShown, onGenerate }: Props) {
+export function BannerField({ draft, isRequiredErrorShown, onGenerate }: Props) {
   const { t } = useTranslation()
   const { image, phase } = draft
   const isBusy = phase !== undefined
-  const hasEarlierTitle = Boolean(image?.title) && image?.title !== title.trim()
   const requiredError =
     isRequiredErrorShown && !image && !isBusy ? t('promotions.banner.required') : undefined
   return (
     <Field
       label={t('promotions.banner.label')}
-      hint={t(hasEarlierTitle ? 'promotions.banner.earlierTitle' : 'promotions.banner.hint')}
+      hint={t('promotions.banner.hint')}
       error={draft.errorMessage ?? requiredError}
     >
       <Card variant="flush">
         {image && !isBusy ? (
-          <BannerPicture imageUrl={image.imageUrl} label={t('promotions.banner.preview')} />
+          <BannerImageView imageUrl={image.imageUrl} label={t('promotions.banner.preview')} />
         ) : (
           <BannerPlaceholder phase={phase} />
         )}

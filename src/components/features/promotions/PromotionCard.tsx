@@ -6,18 +6,9 @@ import { Card } from '@/components/primitives/Card'
 import { Pressable } from '@/components/primitives/Pressable'
 import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
-import type { Tone } from '@/components/primitives/tones'
 import { formatRupiah } from '@/lib/format'
-import { BannerPicture } from './BannerPicture'
-
-export const STATUS_TONES: Record<Promotion['status'], Tone> = {
-  pending_review: 'warning',
-  approved: 'success',
-  live: 'success',
-  rejected: 'accent',
-  cancelled: 'neutral',
-  ended: 'neutral',
-}
+import { BannerImageView } from './BannerImageView'
+import { isRefunded, STATUS_TONES } from './promotion-status'
 
 /** With `onPress`, the card is a list item: it shortens the title and adds a rejection's reason. */
 type Props = { promotion: Promotion; onPress?: () => void }
@@ -29,17 +20,17 @@ export function PromotionCard({ promotion, onPress }: Props) {
     remainingDays === null
       ? t('promotions.days', { count: days })
       : t('promotions.daysLeft', { count: days, remainingDays })
-  const isRefunded = status === 'rejected' || status === 'cancelled'
-  const summary = `${duration} · ${isRefunded ? t('promotions.refunded', { costIdr }) : formatRupiah(costIdr)}`
+  const cost = isRefunded(promotion) ? t('promotions.refunded', { costIdr }) : formatRupiah(costIdr)
+  const summary = `${duration} · ${cost}`
   const statusLabel = t(`promotions.statuses.${status}`)
-  const reason = onPress && promotion.reason
+  const reason = onPress ? promotion.reason : null
   const card = (
     <Card variant="flush">
-      <BannerPicture imageUrl={imageUrl} />
+      <BannerImageView imageUrl={imageUrl} />
       <View className="gap-1 px-4 py-3">
         <View className="flex-row items-center gap-3">
           <View className="flex-1">
-            <Text variant="bodyStrong" numberOfLines={onPress && 2}>
+            <Text variant="bodyStrong" numberOfLines={onPress ? 2 : undefined}>
               {title}
             </Text>
             <Text variant="footnote" color="textSecondary">
@@ -70,7 +61,7 @@ export function PromotionCard({ promotion, onPress }: Props) {
 export function PromotionCardSkeleton() {
   return (
     <Card variant="flush">
-      <BannerPicture imageUrl={null} />
+      <BannerImageView imageUrl={null} />
       <View className="gap-2 p-4">
         <Skeleton className="h-3.5 w-3/5" />
         <Skeleton className="h-3 w-2/5" />

@@ -1,29 +1,21 @@
 import { useTranslation } from 'react-i18next'
-import { CardSkeleton, RowsSkeleton } from '@/components/primitives/Skeleton'
-import { PendingScreen } from '@/components/sections/PendingScreen'
-import { useCampaign } from '@/hooks/campaigns'
+import { SubmissionCardsSkeleton } from '@/components/features/campaigns/SubmissionCard'
+import { CardSkeleton, Skeleton } from '@/components/primitives/Skeleton'
 import type { ScreenProps } from '@/navigation/types'
-import { CampaignEditor } from './CampaignEditor'
-import { CampaignReview } from './CampaignReview'
+import { StoredCampaign } from './StoredCampaign'
 
 export function CampaignDetailScreen({ route }: ScreenProps<'CampaignDetail'>) {
   const { t } = useTranslation()
-  const query = useCampaign(route.params.id)
-  const campaign = query.data
-  if (campaign?.status === 'draft') return <CampaignEditor key={campaign.id} draft={campaign} />
-  if (campaign) {
-    return (
-      <CampaignReview key={`${campaign.id}:${campaign.status}`} campaign={campaign} query={query} />
-    )
-  }
   return (
-    <PendingScreen
-      title={t('campaigns.detail.title')}
-      query={query}
+    <StoredCampaign
+      id={route.params.id}
+      loadingTitle={t('campaigns.detail.title')}
       skeleton={
         <>
           <CardSkeleton lineCount={2} />
-          <RowsSkeleton rowCount={3} />
+          <Skeleton className="h-11" />
+          <Skeleton className="my-3 h-5 w-3/4" />
+          <SubmissionCardsSkeleton />
         </>
       }
     />

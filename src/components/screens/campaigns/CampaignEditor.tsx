@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import type { Campaign } from '@/api/campaigns'
-import { useCampaignForm, useFormQuote } from '@/components/features/campaigns/campaign-form'
+import { useCampaignForm } from '@/components/features/campaigns/campaign-form'
 import { CampaignFields } from '@/components/features/campaigns/CampaignFields'
 import { CostBreakdown } from '@/components/features/campaigns/CostBreakdown'
 import { DeleteDraftButton } from '@/components/features/campaigns/DeleteDraftButton'
@@ -16,7 +16,6 @@ type Props = { draft?: Campaign }
 export function CampaignEditor({ draft }: Props) {
   const { t } = useTranslation()
   const { control, handleSubmit, getValues, reset } = useCampaignForm(draft)
-  const quote = useFormQuote(control)
   const { draftId, submit, pendingAction } = useDraftWrites(draft?.id, {
     onSaved(isFinal) {
       reset(getValues())
@@ -31,23 +30,27 @@ export function CampaignEditor({ draft }: Props) {
     },
   })
 
+  function publishForm(quotedTotalIdr: number | undefined): void {
+    void handleSubmit((terms) => {
+      if (quotedTotalIdr !== undefined) submit({ terms, quotedTotalIdr })
+    })()
+  }
+
   return (
     <ScrollingScreen
       title={t(draftId ? 'campaigns.form.editDraft' : 'campaigns.newCampaign')}
       actions={draftId ? <DeleteDraftButton draftId={draftId} /> : null}
       footer={
         <PublishActions
-          quote={quote}
+          control={control}
           pendingAction={pendingAction}
           onSave={handleSubmit((terms) => submit({ terms }))}
-          onPublish={handleSubmit((terms) => {
-            if (quote.current) submit({ terms, quotedTotalIdr: quote.current.totalIdr })
-          })}
+          onPublish={publishForm}
         />
       }
     >
       <CampaignFields control={control} />
-      <CostBreakdown quote={quote} />
+      <CostBreakdown control={control} />
       <DiscardGuard control={control} />
     </ScrollingScreen>
   )

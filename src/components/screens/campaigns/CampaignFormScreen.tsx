@@ -1,24 +1,18 @@
 import { useTranslation } from 'react-i18next'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
-import { PendingScreen } from '@/components/sections/PendingScreen'
-import { useCampaign } from '@/hooks/campaigns'
+import { FormSkeleton } from '@/components/features/common/FormSkeleton'
 import type { ScreenProps } from '@/navigation/types'
 import { CampaignEditor } from './CampaignEditor'
-
-function StoredDraftEditor({ id }: { id: string }) {
-  const { t } = useTranslation()
-  const draft = useCampaign(id)
-  if (draft.data) return <CampaignEditor draft={draft.data} />
-  return (
-    <PendingScreen
-      title={t('campaigns.form.editDraft')}
-      query={draft}
-      skeleton={<CardSkeleton lineCount={6} />}
-    />
-  )
-}
+import { StoredCampaign } from './StoredCampaign'
 
 export function CampaignFormScreen({ route }: ScreenProps<'CampaignForm'>) {
+  const { t } = useTranslation()
   const id = route.params?.id
-  return id ? <StoredDraftEditor key={id} id={id} /> : <CampaignEditor />
+  if (!id) return <CampaignEditor />
+  return (
+    <StoredCampaign
+      id={id}
+      loadingTitle={t('campaigns.form.editDraft')}
+      skeleton={<FormSkeleton fieldCount={5} />}
+    />
+  )
 }

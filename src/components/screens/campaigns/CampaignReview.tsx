@@ -6,7 +6,10 @@ import { CampaignOverview } from '@/components/features/campaigns/CampaignOvervi
 import { CloseCampaignButton } from '@/components/features/campaigns/CloseCampaignButton'
 import { DecisionButtons } from '@/components/features/campaigns/DecisionButtons'
 import { RejectSubmissionsSheet } from '@/components/features/campaigns/RejectSubmissionsSheet'
-import { SubmissionCard } from '@/components/features/campaigns/SubmissionCard'
+import {
+  SubmissionCard,
+  SubmissionCardsSkeleton,
+} from '@/components/features/campaigns/SubmissionCard'
 import { SubmissionTabs } from '@/components/features/campaigns/SubmissionTabs'
 import type { QueryState } from '@/components/features/common/QueryContent'
 import { EmptyState } from '@/components/primitives/EmptyState'
@@ -26,13 +29,13 @@ export function CampaignReview({ campaign, query }: Props) {
     campaign.status === 'closed' ? 'approved' : 'pending',
   )
   const [selectedIds, setSelectedIds] = useState<string[]>([])
-  const [rejectedBatch, setRejectedBatch] = useState<Submission[]>()
+  const [batchToReject, setBatchToReject] = useState<Submission[]>()
   const submissions = useSubmissions(campaign.id, status)
   const approve = useApproveSubmissions(campaign)
 
   // A decided submission leaves the pending list, and with it the selection.
-  const pending = status === 'pending' ? (submissions.data ?? []) : []
-  const selected = pending.filter(({ id }) => selectedIds.includes(id))
+  const pendingSubmissions = status === 'pending' ? (submissions.data ?? []) : []
+  const selected = pendingSubmissions.filter(({ id }) => selectedIds.includes(id))
   const hasSelection = selected.length > 0
   const selectSubmissions = (batch: Submission[]): void =>
     setSelectedIds(batch.slice(0, MAX_BATCH_SIZE).map(({ id }) => id))
@@ -43,7 +46,7 @@ export function CampaignReview({ campaign, query }: Props) {
       placement={placement}
       remainingCount={campaign.quota - campaign.approvedCount}
       onApprove={approve.submit}
-      onReject={setRejectedBatch}
+      onReject={setBatchToReject}
     />
   )
 
@@ -67,11 +70,11 @@ export function CampaignReview({ campaign, query }: Props) {
       title={campaign.title}
       query={query}
       actions={
-        pending.length > 1 && (
+        pendingSubmissions.length > 1 && (
           <IconButton
             icon={hasSelection ? 'x-square' : 'check-square'}
             label={t(hasSelection ? 'campaigns.review.selectNone' : 'campaigns.review.selectAll')}
-            onPress={() => selectSubmissions(hasSelection ? [] : pending)}
+            onPress={() => selectSubmissions(hasSelection ? [] : pendingSubmissions)}
           />
         )
       }
@@ -92,6 +95,7 @@ export function CampaignReview({ campaign, query }: Props) {
             <SubmissionTabs campaign={campaign} value={status} onChange={setStatus} />
           </>
         }
+        skeleton={<SubmissionCardsSkeleton />}
         empty={
           <EmptyState
             icon="inbox"
@@ -100,8 +104,8 @@ export function CampaignReview({ campaign, query }: Props) {
           />
         }
       />
-      {rejectedBatch && (
-        <RejectSubmissionsSheet batch={rejectedBatch} onClose={() => setRejectedBatch(undefined)} />
+      {batchToReject && (
+        <RejectSubmissionsSheet batch={batchToReject} onClose={() => setBatchToReject(undefined)} />
       )}
     </ScreenFrame>
   )

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { CampaignCard } from '@/components/features/campaigns/CampaignCard'
+import { CampaignCard, CampaignCardsSkeleton } from '@/components/features/campaigns/CampaignCard'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { EmptyState } from '@/components/primitives/EmptyState'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { Tabs } from '@/components/primitives/Tabs'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
@@ -42,9 +41,7 @@ export function CampaignsScreen({ route, navigation }: ScreenProps<'Campaigns'>)
             onChange={(status) => navigation.setParams({ status })}
           />
         }
-        skeleton={STATUSES.map((key) => (
-          <CardSkeleton key={key} lineCount={1} />
-        ))}
+        skeleton={<CampaignCardsSkeleton />}
         empty={
           <EmptyState
             icon="film"

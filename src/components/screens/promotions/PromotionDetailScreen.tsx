@@ -7,7 +7,8 @@ import {
   PromotionCard,
   PromotionCardSkeleton,
 } from '@/components/features/promotions/PromotionCard'
-import { PromotionFacts } from '@/components/features/promotions/PromotionFacts'
+import { PromotionDetails } from '@/components/features/promotions/PromotionDetails'
+import { CardSkeleton, Skeleton } from '@/components/primitives/Skeleton'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { usePromotion } from '@/hooks/promotions'
 import { replaceWith } from '@/navigation/navigate'
@@ -36,11 +37,20 @@ export function PromotionDetailScreen({ route }: ScreenProps<'PromotionDetail'>)
       query={query}
       footer={query.data && <PromotionAction promotion={query.data} />}
     >
-      <QueryContent query={query} skeleton={<PromotionCardSkeleton />}>
+      <QueryContent
+        query={query}
+        skeleton={
+          <>
+            <PromotionCardSkeleton />
+            <Skeleton className="h-11" />
+            <CardSkeleton lineCount={3} />
+          </>
+        }
+      >
         {(promotion) => (
           <>
             <PromotionCard promotion={promotion} />
-            <PromotionFacts promotion={promotion} />
+            <PromotionDetails promotion={promotion} />
           </>
         )}
       </QueryContent>

@@ -1,41 +1,22 @@
-import { useForm, useWatch, Watch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
 import { DiscardGuard } from '@/components/features/common/DiscardGuard'
 import { FormNumberField, FormTextField } from '@/components/features/common/FormFields'
-import { QueryContent } from '@/components/features/common/QueryContent'
-import { WriteButton } from '@/components/features/common/WriteButton'
 import { BannerField } from '@/components/features/promotions/BannerField'
-import { DAY_LIMITS, promotionFormSchema } from '@/components/features/promotions/promotion-form'
+import { OutdatedBannerNotice } from '@/components/features/promotions/OutdatedBannerNotice'
+import { DAY_LIMITS, usePromotionForm } from '@/components/features/promotions/promotion-form'
 import { PromotionCost } from '@/components/features/promotions/PromotionCost'
-import { Notice } from '@/components/primitives/Notice'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
+import { PromotionFormFooter } from '@/components/features/promotions/PromotionFormFooter'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
-import { usePromotionQuote, useSubmitPromotion } from '@/hooks/promotions'
+import { useSubmitPromotion } from '@/hooks/promotions'
 import { useBannerDraft } from '@/hooks/useBannerDraft'
-import { createResolver } from '@/lib/form-resolver'
-import { navigateTo, replaceWith } from '@/navigation/navigate'
+import { replaceWith } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
-
-const DEFAULT_DAYS = 7
 
 export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
   const { t } = useTranslation()
-  const { control, handleSubmit, getValues, trigger, formState } = useForm({
-    resolver: createResolver(promotionFormSchema),
-    mode: 'onTouched',
-    defaultValues: {
-      title: route.params?.title ?? '',
-      targetUrl: route.params?.targetUrl ?? '',
-      days: DEFAULT_DAYS,
-    },
-  })
-  const enteredDays = useWatch({ control, name: 'days' })
-  const days = promotionFormSchema.shape.days.safeParse(enteredDays).data
+  const { control, handleSubmit, getValues, trigger, formState } = usePromotionForm(route.params)
   const banner = useBannerDraft()
-  const quoteQuery = usePromotionQuote(days)
-  const quote = quoteQuery.data?.days === days ? quoteQuery.data : undefined
-  const shortfallIdr = quote?.shortfallIdr ?? 0
   const submission = useSubmitPromotion(({ id }) => replaceWith('PromotionDetail', { id }))
 
   async function generateBanner(): Promise<void> {
@@ -44,38 +25,26 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
     banner.generateImage(getValues('title').trim())
   }
 
-  const submitForm = handleSubmit((values) => {
-    if (banner.image && quote) {
-      submission.submit({ ...values, imageId: banner.image.id, costIdr: quote.costIdr })
-    }
-  })
+  function submitForm(costIdr: number | undefined): void {
+    void handleSubmit((terms) => {
+      // A missing banner's error would be out of view while a lower field has the keyboard.
+      Keyboard.dismiss()
+      if (banner.image && costIdr !== undefined) {
+        submission.submit({ ...terms, imageId: banner.image.id, costIdr })
+      }
+    })()
+  }
 
   return (
     <ScrollingScreen
       title={t('promotions.form.title')}
       footer={
-        <>
-          {shortfallIdr > 0 && (
-            <Notice
-              tone="accent"
-              message={t('errors.insufficient_balance', { shortfallIdr })}
-              action={{
-                label: t('common.topUp'),
-                onPress: () => navigateTo('TopUp', { amountIdr: shortfallIdr }),
-              }}
-            />
-          )}
-          <WriteButton
-            label={t(banner.phase ? 'promotions.form.waitingForBanner' : 'promotions.form.submit')}
-            variant="accent"
-            size="large"
-            isDisabled={
-              shortfallIdr > 0 || banner.phase !== undefined || (days !== undefined && !quote)
-            }
-            isLoading={submission.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <PromotionFormFooter
+          control={control}
+          isBannerPending={banner.phase !== undefined}
+          isSubmitting={submission.isPending}
+          onSubmit={submitForm}
+        />
       }
     >
       <FormTextField
@@ -84,18 +53,14 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
         label={t('promotions.form.titleField')}
         placeholder={t('promotions.form.titleExample')}
       />
-      <Watch
-        control={control}
-        name="title"
-        render={(title) => (
-          <BannerField
-            draft={banner}
-            title={title}
-            isRequiredErrorShown={formState.isSubmitted}
-            onGenerate={generateBanner}
-          />
-        )}
+      <BannerField
+        draft={banner}
+        isRequiredErrorShown={formState.isSubmitted}
+        onGenerate={generateBanner}
       />
+      {banner.image?.title && !banner.phase ? (
+        <OutdatedBannerNotice control={control} bannerTitle={banner.image.title} />
+      ) : null}
       <FormTextField
         control={control}
         name="targetUrl"
@@ -111,11 +76,7 @@ export function PromotionFormScreen({ route }: ScreenProps<'PromotionForm'>) {
         label={t('promotions.form.days')}
         hint={t('promotions.form.daysHint', DAY_LIMITS)}
       />
-      {days !== undefined && (
-        <QueryContent query={quoteQuery} skeleton={<CardSkeleton lineCount={1} />}>
-          {(data) => <PromotionCost quote={data} />}
-        </QueryContent>
-      )}
+      <PromotionCost control={control} />
       <DiscardGuard control={control} hasOtherChanges={banner.image !== undefined} />
     </ScrollingScreen>
   )

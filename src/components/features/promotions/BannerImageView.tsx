@@ -6,8 +6,8 @@ import { BANNER_ASPECT_RATIO } from '@/services/image-service'
 
 type Props = { imageUrl: string | null | undefined; label?: string; children?: ReactNode }
 
-/** A box in the banner's proportions. An icon shows until the image covers it. `children` are centred. */
-export function BannerPicture({ imageUrl, label = '', children }: Props) {
+/** Has the banner's aspect ratio, shows an icon until the image loads, and centres `children`. */
+export function BannerImageView({ imageUrl, label = '', children }: Props) {
   return (
     <View
       className="w-full items-center justify-center bg-surfaceMuted"

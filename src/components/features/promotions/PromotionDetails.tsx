@@ -9,13 +9,13 @@ import { ValueRow } from '@/components/primitives/ValueRow'
 import { useBrowser } from '@/hooks/useBrowser'
 import { formatDateTime } from '@/lib/dates'
 import { formatRupiah } from '@/lib/format'
-import { STATUS_TONES } from './PromotionCard'
+import { isRefunded, STATUS_TONES } from './promotion-status'
 
 const INSTANT_FIELDS = ['submittedAt', 'decidedAt', 'startsAt', 'endsAt'] as const
 
 type Props = { promotion: Promotion }
 
-export function PromotionFacts({ promotion }: Props) {
+export function PromotionDetails({ promotion }: Props) {
   const { t } = useTranslation()
   const { openUrl } = useBrowser()
   const { status, reason, targetUrl, costIdr, aiGenerated } = promotion
@@ -53,11 +53,7 @@ export function PromotionFacts({ promotion }: Props) {
         />
         <ValueRow
           isTotal
-          label={t(
-            isCancelled || status === 'rejected'
-              ? 'promotions.detail.refunded'
-              : 'promotions.detail.paid',
-          )}
+          label={t(isRefunded(promotion) ? 'promotions.detail.refunded' : 'promotions.detail.paid')}
           value={formatRupiah(costIdr)}
         />
       </Card>
