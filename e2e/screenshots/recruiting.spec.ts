@@ -6,9 +6,22 @@ captureScreen('website-settings', '/share/website')
 captureScreen('talent', '/talent', { hasNoEmptyState: true })
 captureScreen('applicants', '/talent?tab=applicants')
 
-test('talent-invited', async ({ app, page, demoOwner }) => {
+test('talent-states', async ({ app, page, backend, demoOwner }) => {
   await app.openAs(demoOwner, '/talent?tab=invited')
   await saveScreenshot(page, 'talent-invited')
+  await page.getByRole('tab', { name: 'Applicants' }).click()
+  await app
+    .getButton(/^Delete the application/)
+    .first()
+    .click()
+  await saveScreenshot(page, 'applicant-delete')
+
+  await app.openAs(await backend.createAgency(), '/talent?tab=invited')
+  await saveScreenshot(page, 'talent-invited-empty')
+  await page.getByRole('tab', { name: 'Discover' }).click()
+  await app.getField('Search by city or visible letters').fill('Atlantis')
+  await app.getText('No creator matches').waitFor()
+  await saveScreenshot(page, 'talent-no-matches')
 })
 
 test('website', async ({ page, backend, demoOwner }) => {

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Application } from '@/api/recruiting'
+import { AvatarCardsSkeleton } from '@/components/features/common/AvatarCardsSkeleton'
 import { Avatar } from '@/components/primitives/Avatar'
 import { Badge } from '@/components/primitives/Badge'
 import { Button } from '@/components/primitives/Button'
 import { Card } from '@/components/primitives/Card'
 import { IconButton } from '@/components/primitives/IconButton'
 import { ListRow } from '@/components/primitives/ListRow'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
-import { useLinkActions } from '@/hooks/useLinkActions'
+import { useDeviceActions } from '@/hooks/useDeviceActions'
 import { formatRecentTime } from '@/lib/dates'
 import { useIsOffline } from '@/stores/connectivity'
 
@@ -17,7 +19,7 @@ type Props = { application: Application; onDelete: () => void }
 export function ApplicantCard({ application, onDelete }: Props) {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
-  const { openInOtherApp } = useLinkActions()
+  const { openInOtherApp } = useDeviceActions()
   const { name, handle, phone, message, isReferred, createdAt } = application
   return (
     <Card variant="rows" className="pb-4">
@@ -63,5 +65,17 @@ export function ApplicantCard({ application, onDelete }: Props) {
         </View>
       </View>
     </Card>
+  )
+}
+
+export function ApplicantCardsSkeleton() {
+  return (
+    <AvatarCardsSkeleton>
+      <Skeleton className="h-4" />
+      <View className="flex-row gap-2">
+        <Skeleton className="h-11 flex-1" />
+        <Skeleton className="h-11 flex-1" />
+      </View>
+    </AvatarCardsSkeleton>
   )
 }

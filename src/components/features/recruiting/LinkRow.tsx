@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/primitives/IconButton'
 import { ListRow } from '@/components/primitives/ListRow'
-import { useLinkActions } from '@/hooks/useLinkActions'
+import { useDeviceActions } from '@/hooks/useDeviceActions'
 
 type Props = { name: string; url: string; shareMessage: string }
 
 export function LinkRow({ name, url, shareMessage }: Props) {
   const { t } = useTranslation()
-  const { copyLink, shareText } = useLinkActions()
+  const { copyText, shareText } = useDeviceActions()
   return (
     <ListRow
       title={name}
@@ -18,7 +18,7 @@ export function LinkRow({ name, url, shareMessage }: Props) {
           <IconButton
             icon="copy"
             label={t('recruiting.share.copy', { name })}
-            onPress={() => copyLink(url)}
+            onPress={() => copyText(url, t('recruiting.share.copied'))}
           />
           <IconButton
             icon="share-2"

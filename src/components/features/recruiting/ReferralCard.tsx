@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import type { Website } from '@/api/recruiting'
 import { Card } from '@/components/primitives/Card'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { QrCode } from './QrCode'
 
@@ -20,6 +21,16 @@ export function ReferralCard({ website }: Props) {
       <Text variant="footnote" color="textSecondary" className="text-center">
         {t('recruiting.share.scanHint')}
       </Text>
+    </Card>
+  )
+}
+
+export function ReferralCardSkeleton() {
+  return (
+    <Card className="items-center gap-3">
+      <Skeleton className="size-52" />
+      <Skeleton className="h-8 w-2/5" />
+      <Skeleton className="h-4 w-3/4" />
     </Card>
   )
 }

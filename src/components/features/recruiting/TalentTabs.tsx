@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { Tabs } from '@/components/primitives/Tabs'
 
-const TALENT_TABS = ['discover', 'invited', 'applicants'] as const
+export const TALENT_TABS = ['discover', 'invited', 'applicants'] as const
 
 export type TalentTab = (typeof TALENT_TABS)[number]
 

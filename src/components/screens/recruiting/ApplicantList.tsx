@@ -2,7 +2,10 @@ import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { Application } from '@/api/recruiting'
 import { WriteSheet } from '@/components/features/common/WriteSheet'
-import { ApplicantCard } from '@/components/features/recruiting/ApplicantCard'
+import {
+  ApplicantCard,
+  ApplicantCardsSkeleton,
+} from '@/components/features/recruiting/ApplicantCard'
 import { Button } from '@/components/primitives/Button'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { PagedList } from '@/components/sections/PagedList'
@@ -31,6 +34,7 @@ export function ApplicantList({ tabs }: Props) {
           />
         )}
         header={tabs}
+        skeleton={<ApplicantCardsSkeleton />}
         empty={
           <EmptyState
             icon="inbox"

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/primitives/EmptyState'
 import { SearchField } from '@/components/primitives/SearchField'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
-import { useInviteProspect, useProspects } from '@/hooks/recruiting'
+import { useProspects } from '@/hooks/recruiting'
 
 type Props = { tabs: ReactNode; isInvitedOnly: boolean }
 
@@ -18,7 +18,6 @@ export function ProspectList({ tabs, isInvitedOnly }: Props) {
   const prospects = useProspects(
     isInvitedOnly ? { isInvited: 'true' } : { ...filter, search: search || undefined },
   )
-  const invite = useInviteProspect()
   const isFiltered = Boolean(search || filter.category || filter.followerBand)
   const emptyKey = isInvitedOnly ? 'noInvites' : isFiltered ? 'noMatches' : 'noProspects'
   return (
@@ -26,7 +25,7 @@ export function ProspectList({ tabs, isInvitedOnly }: Props) {
       <PagedList
         query={prospects}
         getKey={(prospect) => prospect.id}
-        renderItem={(prospect) => <ProspectRow prospect={prospect} invite={invite} />}
+        renderItem={(prospect) => <ProspectRow prospect={prospect} />}
         header={
           <>
             {tabs}

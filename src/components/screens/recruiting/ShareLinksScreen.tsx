@@ -1,47 +1,49 @@
 import { useTranslation } from 'react-i18next'
 import { QueryContent } from '@/components/features/common/QueryContent'
 import { LinkRow } from '@/components/features/recruiting/LinkRow'
-import { ReferralCard } from '@/components/features/recruiting/ReferralCard'
+import { ReferralCard, ReferralCardSkeleton } from '@/components/features/recruiting/ReferralCard'
 import { Avatar } from '@/components/primitives/Avatar'
 import { Button } from '@/components/primitives/Button'
 import { IconButton } from '@/components/primitives/IconButton'
 import { ListRow } from '@/components/primitives/ListRow'
 import { RowGroup } from '@/components/primitives/RowGroup'
-import { RowsSkeleton, Skeleton } from '@/components/primitives/Skeleton'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useOwner } from '@/hooks/account'
 import { useWebsite } from '@/hooks/recruiting'
-import { useLinkActions } from '@/hooks/useLinkActions'
+import { useBrowser } from '@/hooks/useBrowser'
+import { useDeviceActions } from '@/hooks/useDeviceActions'
 import { navigateTo } from '@/navigation/navigate'
 
 export function ShareLinksScreen() {
   const { t } = useTranslation()
   const { name } = useOwner().agency
   const query = useWebsite()
-  const { openInBrowser, shareText } = useLinkActions()
-  const links = query.data
+  const { openUrl } = useBrowser()
+  const { shareText } = useDeviceActions()
+  const website = query.data
   const createInvitation = (url: string): string => t('recruiting.share.invitation', { name, url })
   return (
     <ScrollingScreen
       title={t('common.menu.Share')}
       query={query}
       actions={
-        links && (
+        website && (
           <IconButton
             icon="external-link"
             label={t('recruiting.share.openWebsite')}
-            onPress={() => openInBrowser(links.websiteUrl)}
+            onPress={() => openUrl(website.websiteUrl)}
           />
         )
       }
       footer={
-        links && (
+        website && (
           <Button
             label={t('recruiting.share.shareReferral')}
             icon="share-2"
             variant="accent"
             size="large"
-            onPress={() => shareText(createInvitation(links.referralUrl))}
+            onPress={() => shareText(createInvitation(website.referralUrl))}
           />
         )
       }
@@ -50,7 +52,7 @@ export function ShareLinksScreen() {
         query={query}
         skeleton={
           <>
-            <Skeleton className="h-80" />
+            <ReferralCardSkeleton />
             <RowsSkeleton rowCount={4} />
           </>
         }

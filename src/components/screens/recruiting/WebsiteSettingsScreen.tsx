@@ -4,11 +4,12 @@ import { z } from 'zod/v3'
 import inputLimits from '@/api/input-limits.json'
 import { DiscardGuard } from '@/components/features/common/DiscardGuard'
 import { FormTextField } from '@/components/features/common/FormFields'
+import { FormSkeleton } from '@/components/features/common/FormSkeleton'
 import { QueryContent } from '@/components/features/common/QueryContent'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { Notice } from '@/components/primitives/Notice'
 import { RowGroup } from '@/components/primitives/RowGroup'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { SwitchRow } from '@/components/primitives/SwitchRow'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useSaveWebsite, useWebsite } from '@/hooks/recruiting'
@@ -50,7 +51,15 @@ export function WebsiteSettingsScreen() {
         )
       }
     >
-      <QueryContent query={website} skeleton={<CardSkeleton lineCount={4} />}>
+      <QueryContent
+        query={website}
+        skeleton={
+          <>
+            <FormSkeleton fieldCount={1} />
+            <RowsSkeleton rowCount={SWITCH_NAMES.length} />
+          </>
+        }
+      >
         {() => (
           <>
             <FormTextField
