@@ -28,7 +28,6 @@ test('an owner creates, edits and cancels an event', async ({ app, page, backend
 
   await app.getButton('Cancel event').click()
   await app.getButton('Yes, cancel it').click()
-  await page.getByRole('tab', { name: 'Upcoming' }).click()
   await expect(app.getText('Nothing coming up')).toBeVisible()
 })
 

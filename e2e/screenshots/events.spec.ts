@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import type { Account, Backend } from '../support/backend'
 import { test } from '../support/fixtures'
 import { captureScreen, saveScreenshot } from '../support/screenshots'
@@ -13,6 +14,16 @@ async function getEventPath(
 
 captureScreen('events', '/events')
 captureScreen('event-live', getEventPath, { hasNoEmptyState: true })
+captureScreen(
+  'event-ranking',
+  async (backend, owner) => `${await getEventPath(backend, owner)}/ranking`,
+  { hasNoEmptyState: true },
+)
+captureScreen(
+  'event-edit',
+  async (backend, owner) => `${await getEventPath(backend, owner, 'scheduled')}/edit`,
+  { hasNoEmptyState: true },
+)
 
 test('event-states', async ({ app, page, backend, demoOwner }) => {
   test.slow()
@@ -22,6 +33,8 @@ test('event-states', async ({ app, page, backend, demoOwner }) => {
   await saveScreenshot(page, 'event-scheduled')
   await app.getButton('Cancel event').click()
   await saveScreenshot(page, 'event-cancel')
+  await app.openAs(demoOwner, '/events?status=scheduled')
+  await saveScreenshot(page, 'events-scheduled')
   await app.openAs(demoOwner, await getEventPath(backend, demoOwner), { theme: 'dark' })
   await app.getButton('Full ranking').waitFor()
   await backend.runSimulatorAction('send-activity', { count: '150' })
@@ -30,17 +43,42 @@ test('event-states', async ({ app, page, backend, demoOwner }) => {
     .first()
     .waitFor()
   await saveScreenshot(page, 'event-moving')
-  await app.getButton('Full ranking').click()
-  await saveScreenshot(page, 'event-ranking')
 })
 
-test('event-form', async ({ app, page, backend, demoOwner }) => {
+test('event-form', async ({ app, page, demoOwner }) => {
   await app.openAs(demoOwner, '/events/new')
+  await app.getField('Ends').fill('2020-01-01T00:00')
   await app.getButton('Add a prize').click()
+  await app.getField('Rank').last().fill('1')
   await app.getButton('Create event').click()
   await saveScreenshot(page, 'event-form-errors')
+})
+
+test('event-long', async ({ app, page, backend }) => {
+  const owner = await backend.createAgency()
+  const prize = 'Paket lengkap studio siaran dan mikrofon'
+  const { id, startAt } = await backend.callAsOwner(owner, 'POST', '/events', {
+    name: 'Pertarungan Akhir Pekan Bintang Nusantara',
+    metric: 'diamonds',
+    startAt: new Date(),
+    endAt: new Date(Date.now() + 3_600_000),
+    prizes: [1, 2, 3, 4].map((rank) => ({ rank, prize })),
+  })
   await page.setViewportSize({ width: 320, height: 844 })
-  const path = await getEventPath(backend, demoOwner, 'scheduled')
-  await app.openAs(demoOwner, `${path}/edit`, { language: 'id' })
-  await saveScreenshot(page, 'event-form-indonesian-320')
+  await app.openAs(owner, `/events/${id}`, { language: 'id' })
+  await saveScreenshot(page, 'event-long-empty')
+
+  const displayName = 'Ni Luh Putu Ayu Kusumawardhani Saraswati'
+  for (const index of [0, 1, 2, 3, 4]) {
+    const creatorId = await backend.createCreator(owner, `kusumawardhani_${index}`, displayName)
+    await backend.callPlatform('POST', '/live-activities', {
+      activities: [
+        { id: randomUUID(), creatorId, occurredAt: startAt, diamonds: 99_999_999 - index },
+      ],
+    })
+  }
+  await app.getButton(/^Peringkat 5/).waitFor()
+  await saveScreenshot(page, 'event-long')
+  await app.open('/events')
+  await saveScreenshot(page, 'events-long')
 })

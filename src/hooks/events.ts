@@ -26,7 +26,7 @@ function getRefetchDelay(event: EventDetail | undefined): number | false {
   return Math.min(MAX_REFETCH_DELAY_MS, remainingMs + MIN_REFETCH_DELAY_MS)
 }
 
-/** Patches a cached event. An update that is older than the cached board changes nothing. */
+/** Patches a cached event. An update that is older than the cached leaderboard changes nothing. */
 export function applyLeaderboardUpdate({
   eventId,
   ...leaderboard
@@ -39,7 +39,7 @@ export function applyLeaderboardUpdate({
         : undefined,
     )
   patchEvent()
-  // A response that is on its way may be older than this update.
+  // An in-flight response may be older than this update.
   const query = queryClient.getQueryCache().find({ queryKey })
   if (query?.state.fetchStatus === 'fetching') query.promise?.then(patchEvent, () => {})
 }

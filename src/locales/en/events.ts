@@ -52,7 +52,7 @@ export const eventsTexts = {
     namePlaceholder: 'e.g. Weekend Sprint',
     metric: 'Ranked by',
     startAt: 'Starts',
-    startHint: 'You can edit or cancel the event until then. An earlier time starts it now.',
+    startHint: 'You can edit or cancel the event until then. A past time starts it now.',
     endAt: 'Ends',
     rank: 'Rank',
     rankTaken: 'Already used.',

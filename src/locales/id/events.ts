@@ -9,7 +9,7 @@ export const eventsTexts: typeof english = {
   goals: { diamonds: 'Berlian terbanyak', hours: 'Jam live terlama' },
   hoursValue: '{{value}} jam',
   countdown: {
-    days: '{{days}} hr {{hours}} jam',
+    days: '{{days}} hari {{hours}} jam',
     hours: '{{hours}} jam {{minutes}} mnt',
     minutes: '{{minutes}} mnt {{seconds}} dtk',
   },

@@ -1,6 +1,7 @@
 import {
   useController,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form'
@@ -62,10 +63,16 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   control,
   name,
   minimumDate,
+  dependentName,
   ...props
-}: Binding<Values, Date, Output> & FieldProps & { minimumDate?: Date }) {
+}: Binding<Values, Date, Output> &
+  FieldProps & {
+    minimumDate?: Date
+    /** A field whose validation depends on this value, and is repeated when it changes. */
+    dependentName?: FieldPath<Values>
+  }) {
   const { DateTimePicker } = useServices()
-  const { field, fieldState } = useController({ control, name })
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentName } })
   return (
     <Field error={fieldState.error?.message} {...props}>
       <FieldBox hasError={fieldState.invalid}>

@@ -6,6 +6,7 @@ import { Card } from '@/components/primitives/Card'
 import { Divider } from '@/components/primitives/Divider'
 import { ListRow } from '@/components/primitives/ListRow'
 import { Pressable } from '@/components/primitives/Pressable'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { navigateTo } from '@/navigation/navigate'
 import { formatPeriod, formatScore } from './event-format'
@@ -56,5 +57,20 @@ export function EventSummaryCard({ event }: Props) {
         )}
       </Card>
     </Pressable>
+  )
+}
+
+export function EventSummaryCardSkeleton() {
+  return (
+    <Card className="gap-3">
+      <Skeleton className="h-3 w-1/3" />
+      <Skeleton className="h-6 w-3/5" />
+      <Skeleton className="h-3 w-2/5" />
+      <Divider />
+      <View className="flex-row items-center gap-3">
+        <View className="size-10 rounded-full bg-surfaceMuted" />
+        <Skeleton className="h-3.5 w-2/5" />
+      </View>
+    </Card>
   )
 }

@@ -25,7 +25,7 @@ function RankChange({ rankGain }: { rankGain: number }) {
 type Props = LeaderboardEntry & {
   metric: EventMetric
   prize: string | undefined
-  /** The ranks gained in the row's latest move; negative for a fall. */
+  /** The ranks gained in the row's latest rank change; negative for a loss. */
   rankGain?: number
 }
 

@@ -1,6 +1,6 @@
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import type { EventDetail, EventMetric, LeaderboardEntry } from '@/api/events'
 import { Avatar } from '@/components/primitives/Avatar'
 import { Pressable } from '@/components/primitives/Pressable'
@@ -18,6 +18,9 @@ const STEPS = [
 
 export const PODIUM_SIZE = STEPS.length
 
+/** A name has one line, which keeps the ranks' heights in order. Below this width it is smaller. */
+const MIN_WIDTH_FOR_LARGE_NAMES = 360
+
 type StepProps = Partial<LeaderboardEntry> & {
   rank: number
   heightClass: string
@@ -28,6 +31,8 @@ type StepProps = Partial<LeaderboardEntry> & {
 const PodiumStep = memo(function PodiumStep(props: StepProps) {
   const { t } = useTranslation()
   const { rank, creatorId, value = 0, prize, displayName = t('events.vacantRank') } = props
+  const { width, fontScale } = useWindowDimensions()
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_LARGE_NAMES
   const isFirst = rank === 1
   const color = isFirst ? 'onAccent' : 'text'
   const score = formatScore(value, props.metric)
@@ -42,7 +47,11 @@ const PodiumStep = memo(function PodiumStep(props: StepProps) {
         {...(creatorId ? { name: displayName } : { icon: 'user' })}
         tone={isFirst ? 'accent' : 'neutral'}
       />
-      <Text variant="bodyStrong" numberOfLines={2} className="mt-1 text-center">
+      <Text
+        variant={isNarrow ? 'footnoteStrong' : 'bodyStrong'}
+        numberOfLines={1}
+        className="mt-1 max-w-full"
+      >
         {displayName}
       </Text>
       <Text variant="footnote" color="textSecondary" numberOfLines={1}>

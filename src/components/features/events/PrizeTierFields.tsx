@@ -1,4 +1,4 @@
-import { useFieldArray, useWatch } from 'react-hook-form'
+import { useFieldArray, type UseFormGetValues } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { FormNumberField, FormTextField } from '@/components/features/common/FormFields'
@@ -6,22 +6,18 @@ import { Button } from '@/components/primitives/Button'
 import { Card } from '@/components/primitives/Card'
 import { IconButton } from '@/components/primitives/IconButton'
 import { Text } from '@/components/primitives/Text'
-import { EVENT_LIMITS, type EventFormControl } from './event-form'
+import { EVENT_LIMITS, type EventFormControl, type EventFormValues } from './event-form'
 
-type Props = { control: EventFormControl }
+type Props = { control: EventFormControl; getValues: UseFormGetValues<EventFormValues> }
 
-export function PrizeTierFields({ control }: Props) {
+export function PrizeTierFields({ control, getValues }: Props) {
   const { t } = useTranslation()
   const { fields, append, remove } = useFieldArray({ control, name: 'prizes' })
-  const ranks = useWatch({
-    control,
-    name: 'prizes',
-    compute: (tiers) => tiers.map(({ rank }) => rank),
-  })
 
   function addTier(): void {
+    const usedRanks = getValues('prizes').map(({ rank }) => rank)
     let rank = 1
-    while (ranks.includes(rank)) rank++
+    while (usedRanks.includes(rank)) rank++
     append({ rank, prize: '' }, { focusName: `prizes.${fields.length}.prize` })
   }
 

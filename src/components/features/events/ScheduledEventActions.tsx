@@ -14,7 +14,7 @@ export function ScheduledEventActions({ event: { id, name } }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false)
   const cancellation = useCancelEvent(id, () => {
     setIsSheetOpen(false)
-    navigateTo('Events')
+    navigateTo('Events', { status: 'scheduled' })
   })
   return (
     <>

@@ -1,6 +1,7 @@
+import { isSameDay } from 'date-fns/isSameDay'
 import i18next from 'i18next'
 import type { EventDetail, EventMetric, EventSummary } from '@/api/events'
-import { formatDate, formatDateTime } from '@/lib/dates'
+import { formatDate, formatDateTime, formatTime } from '@/lib/dates'
 import { formatHours, formatInteger } from '@/lib/format'
 
 const SHARED_ENTRY_COUNT = 10
@@ -23,7 +24,9 @@ export function formatRemainingTime(seconds: number): string {
   return i18next.t('events.countdown.minutes', { minutes, seconds: padNumber(seconds % 60) })
 }
 
+/** `4 Jan – 14 Jan`, and `4 Jan, 19:00 – 22:00` within one day. */
 export function formatPeriod({ startAt, endAt }: Pick<EventSummary, 'startAt' | 'endAt'>): string {
+  if (isSameDay(startAt, endAt)) return `${formatDateTime(startAt)} – ${formatTime(endAt)}`
   return `${formatDate(startAt)} – ${formatDate(endAt)}`
 }
 
@@ -31,7 +34,7 @@ export function findPrize(event: Pick<EventSummary, 'prizes'>, rank: number): st
   return event.prizes.find((tier) => tier.rank === rank)?.prize
 }
 
-/** The top of the board with every winner, or the prizes while nobody has scored. */
+/** Lists the top entries and every prize winner, or the prizes if `event.entries` is empty. */
 export function createShareText(event: EventDetail, agencyName: string): string {
   const entryLines = event.entries
     .filter(({ rank }) => rank <= SHARED_ENTRY_COUNT || findPrize(event, rank))

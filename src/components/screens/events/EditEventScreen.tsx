@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
-import { QueryContent } from '@/components/features/common/QueryContent'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
-import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
+import { FormSkeleton } from '@/components/features/common/FormSkeleton'
+import { PendingScreen } from '@/components/sections/PendingScreen'
 import { useEvent } from '@/hooks/events'
 import { closeForm } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
@@ -12,10 +11,10 @@ export function EditEventScreen({ route }: ScreenProps<'EditEvent'>) {
   const query = useEvent(route.params.id)
   if (query.data) return <EventForm key={query.data.id} event={query.data} onSaved={closeForm} />
   return (
-    <ScrollingScreen title={t('events.edit')} query={query}>
-      <QueryContent query={query} skeleton={<CardSkeleton lineCount={4} />}>
-        {() => null}
-      </QueryContent>
-    </ScrollingScreen>
+    <PendingScreen
+      title={t('events.edit')}
+      query={query}
+      skeleton={<FormSkeleton fieldCount={5} />}
+    />
   )
 }

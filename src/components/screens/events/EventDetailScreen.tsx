@@ -11,12 +11,12 @@ import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useOwner } from '@/hooks/account'
 import { useEvent } from '@/hooks/events'
+import { useDeviceActions } from '@/hooks/useDeviceActions'
 import type { ScreenProps } from '@/navigation/types'
-import { useServices } from '@/services/services'
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
   const { t } = useTranslation()
-  const { share } = useServices()
+  const { shareText } = useDeviceActions()
   const { agency } = useOwner()
   const query = useEvent(route.params.id)
   const event = query.data
@@ -29,7 +29,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
           <IconButton
             icon="share"
             label={t('events.share.action')}
-            onPress={() => share.shareText(createShareText(event, agency.name))}
+            onPress={() => shareText(createShareText(event, agency.name))}
           />
         )
       }

@@ -25,7 +25,7 @@ type Props = { event?: EventDetail; onSaved: (event: EventDetail) => void }
 export function EventForm({ event, onSaved }: Props) {
   const { t } = useTranslation()
   const save = useSaveEvent(event?.id, onSaved)
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     resolver: createResolver(eventFormSchema),
     defaultValues: createDefaultValues(event),
   })
@@ -64,6 +64,7 @@ export function EventForm({ event, onSaved }: Props) {
       <FormDateTimeField
         control={control}
         name="startAt"
+        dependentName="endAt"
         label={t('events.form.startAt')}
         hint={t('events.form.startHint')}
         minimumDate={startOfToday()}
@@ -75,7 +76,7 @@ export function EventForm({ event, onSaved }: Props) {
         minimumDate={startOfToday()}
       />
       <SectionLabel label={t('events.prizes')} />
-      <PrizeTierFields control={control} />
+      <PrizeTierFields control={control} getValues={getValues} />
       <DiscardGuard control={control} />
     </ScrollingScreen>
   )

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import type { EventStatus } from '@/api/events'
 import { WriteButton } from '@/components/features/common/WriteButton'
-import { EventSummaryCard } from '@/components/features/events/EventSummaryCard'
+import {
+  EventSummaryCard,
+  EventSummaryCardSkeleton,
+} from '@/components/features/events/EventSummaryCard'
 import { EmptyState } from '@/components/primitives/EmptyState'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { Tabs } from '@/components/primitives/Tabs'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
@@ -44,7 +46,7 @@ export function EventsScreen({ route, navigation }: ScreenProps<'Events'>) {
           />
         }
         skeleton={[0, 1, 2].map((index) => (
-          <CardSkeleton key={index} lineCount={2} />
+          <EventSummaryCardSkeleton key={index} />
         ))}
         empty={
           <EmptyState
