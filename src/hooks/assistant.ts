@@ -49,12 +49,13 @@ export function useThread(id: string | undefined): UseQueryResult<Thread> {
 
 /** Follows a generating message outside the cache, so that each update renders only that message. */
 export function useLiveMessage(message: ThreadMessage): ThreadMessage {
-  const [latest, setLatest] = useState(message)
+  const [latestUpdate, setLatestUpdate] = useState(message)
   useSocketEvent('assistant:update', ({ message: update }) => {
-    if (update.id === message.id) setLatest(update)
+    if (update.id === message.id) setLatestUpdate(update)
   })
-  const isAhead = message.status === 'generating' && latest.text.length > message.text.length
-  return isAhead ? latest : message
+  const isUpdateNewer =
+    message.status === 'generating' && latestUpdate.text.length > message.text.length
+  return isUpdateNewer ? latestUpdate : message
 }
 
 /** Sending the same text again after a failure repeats its `requestId`, so it is asked only once. */

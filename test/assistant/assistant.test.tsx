@@ -1,8 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import * as Clipboard from 'expo-clipboard'
 import { Image } from 'react-native'
 import type { Thread, ThreadMessage } from '@/api/assistant'
 import { createTestApi, goOffline, pressButton, renderApp } from '../support/render-app'
+import { spyOnRenders } from '../support/render-spy'
 import { createTestSocketService } from '../support/test-live-services'
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }))
 
 const TIME = '2027-01-10T05:00:00Z'
 
@@ -27,6 +31,8 @@ const createAssistantApi = (reply: ThreadMessage) =>
     .on('get', '/ai/threads/{id}', createThread(reply))
 
 const THREAD_PATH = '/assistant?threadId=t1'
+
+afterEach(() => jest.restoreAllMocks())
 
 test('a reply grows with socket events, and a poll finishes it without them', async () => {
   const api = createAssistantApi(createReply('', 'generating'))
@@ -71,6 +77,37 @@ test('a reply shows no images and links only to https', async () => {
 
   expect(jest.mocked(browser.openUrl).mock.calls).toEqual([['https://example.com/guide']])
   expect(screen.UNSAFE_queryAllByType(Image)).toEqual([])
+})
+
+test('a keystroke in the question renders neither the chips nor the screen', async () => {
+  const spy = spyOnRenders()
+  await renderApp({ api: createAssistantApi(createReply('Done.', 'complete')), path: THREAD_PATH })
+  await screen.findByRole('button', { name: 'Summarise' })
+
+  await spy.changeText('Ask about your agency', 'W')
+
+  expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled()
+  expect(spy.listRenderedLabels()).toEqual([])
+})
+
+test('an error is shown if the action points cannot be copied', async () => {
+  const summary = { ...createReply('- Call **Raka**.', 'complete'), role: 'summary' as const }
+  jest.mocked(Clipboard.setStringAsync).mockRejectedValueOnce(new Error('Clipboard unavailable'))
+  await renderApp({ api: createAssistantApi(summary), path: THREAD_PATH })
+
+  await pressButton('Copy')
+
+  expect(await screen.findByText(/^Something went wrong on this phone/)).toBeOnTheScreen()
+  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('- Call Raka.')
+})
+
+test('a chat can be continued although the status request failed', async () => {
+  const api = createAssistantApi(createReply('Done.', 'complete'))
+  api.setFault(500, '/ai/status')
+  await renderApp({ api, path: THREAD_PATH })
+  await screen.findByText('Done.')
+
+  expect(screen.getByLabelText('Ask about your agency')).toBeOnTheScreen()
 })
 
 test('offline, a chat stays readable and cannot be continued', async () => {

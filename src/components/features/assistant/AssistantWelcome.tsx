@@ -5,6 +5,7 @@ import { ListRow } from '@/components/primitives/ListRow'
 import { Logo } from '@/components/primitives/Logo'
 import { RowGroup } from '@/components/primitives/RowGroup'
 import { SectionLabel } from '@/components/primitives/SectionLabel'
+import { RowsSkeleton, Skeleton } from '@/components/primitives/Skeleton'
 import { Spinner } from '@/components/primitives/Spinner'
 import { Text } from '@/components/primitives/Text'
 import { useAskQuestion } from '@/hooks/assistant'
@@ -45,6 +46,21 @@ export function AssistantWelcome({ onOpenThread }: Props) {
       <Text variant="footnote" color="textSecondary">
         {t('assistant.welcome.disclaimer')}
       </Text>
+    </>
+  )
+}
+
+export function AssistantWelcomeSkeleton() {
+  return (
+    <>
+      <View className="gap-3 py-4">
+        <Skeleton className="size-10" />
+        <Skeleton className="mt-2 h-6 w-4/5" />
+        <Skeleton className="h-4" />
+        <Skeleton className="h-4 w-1/4" />
+      </View>
+      <Skeleton className="mt-2 h-3 w-1/4" />
+      <RowsSkeleton rowCount={SUGGESTIONS.length} />
     </>
   )
 }

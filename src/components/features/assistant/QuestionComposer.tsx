@@ -1,18 +1,10 @@
-import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Keyboard, useWindowDimensions, View } from 'react-native'
+import { useForm } from 'react-hook-form'
+import { Keyboard } from 'react-native'
 import type { Thread } from '@/api/assistant'
-import inputLimits from '@/api/input-limits.json'
-import { IconButton } from '@/components/primitives/IconButton'
-import { Input } from '@/components/primitives/Input'
-import { isGenerating, useAskQuestion, useThreadAction } from '@/hooks/assistant'
+import { isGenerating, useAskQuestion } from '@/hooks/assistant'
 import { useIsOffline } from '@/stores/connectivity'
-import { tokens } from '@/tokens/theme'
 import { FollowUpChips } from './FollowUpChips'
-
-const MAX_LINE_COUNT = 5
-const VERTICAL_PADDING = 24
-const BUTTON_CLASSES = 'min-h-12 min-w-12 rounded'
+import { QuestionInput } from './QuestionInput'
 
 type Props = {
   threadId: string | undefined
@@ -21,17 +13,13 @@ type Props = {
 }
 
 export function QuestionComposer({ threadId, thread, onOpenThread }: Props) {
-  const { t } = useTranslation()
-  const [text, setText] = useState('')
   const isOffline = useIsOffline()
-  const stop = useThreadAction('stopReply')
+  const { control, getValues, setValue } = useForm({ defaultValues: { question: '' } })
   const ask = useAskQuestion(threadId, ({ id }, question) => {
-    setText((text) => (text.trim() === question ? '' : text))
+    // The input holds another text if a chip sent the question, or if typing has continued.
+    if (getValues('question').trim() === question) setValue('question', '')
     onOpenThread(id)
   })
-  const { size: fontSize, lineHeight } = tokens.typography.body
-  const scaledLineHeight = lineHeight * useWindowDimensions().fontScale
-  const getHeight = (lineCount: number): number => lineCount * scaledLineHeight + VERTICAL_PADDING
 
   function sendQuestion(question: string): void {
     Keyboard.dismiss()
@@ -47,44 +35,12 @@ export function QuestionComposer({ threadId, thread, onOpenThread }: Props) {
           onAsk={sendQuestion}
         />
       )}
-      <View className="flex-row items-end gap-2">
-        <View className="flex-1">
-          <Input
-            multiline
-            label={t('assistant.placeholder')}
-            placeholder={t('assistant.placeholder')}
-            value={text}
-            onChangeText={setText}
-            maxLength={inputLimits['post /ai/chat'].text.maxLength}
-            style={{
-              fontSize,
-              minHeight: getHeight(1),
-              maxHeight: getHeight(text ? MAX_LINE_COUNT : 1),
-            }}
-          />
-        </View>
-        {thread && isGenerating(thread) ? (
-          <IconButton
-            icon="square"
-            color="inverseText"
-            label={t('assistant.stop')}
-            isDisabled={isOffline}
-            isLoading={stop.isPending}
-            onPress={() => stop.submit(thread.id)}
-            className={`${BUTTON_CLASSES} bg-inverseSurface`}
-          />
-        ) : (
-          <IconButton
-            icon="arrow-up"
-            color="onAccent"
-            label={t('assistant.send')}
-            isDisabled={isOffline || !text.trim()}
-            isLoading={ask.isPending}
-            onPress={() => sendQuestion(text.trim())}
-            className={`${BUTTON_CLASSES} bg-accent`}
-          />
-        )}
-      </View>
+      <QuestionInput
+        control={control}
+        thread={thread}
+        isSending={ask.isPending}
+        onSend={sendQuestion}
+      />
     </>
   )
 }

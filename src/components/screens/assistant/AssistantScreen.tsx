@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { toApiError } from '@/api/errors'
 import { AssistantUnavailable } from '@/components/features/assistant/AssistantUnavailable'
-import { AssistantWelcome } from '@/components/features/assistant/AssistantWelcome'
+import {
+  AssistantWelcome,
+  AssistantWelcomeSkeleton,
+} from '@/components/features/assistant/AssistantWelcome'
 import { QuestionComposer } from '@/components/features/assistant/QuestionComposer'
 import { Transcript, TranscriptSkeleton } from '@/components/features/assistant/Transcript'
 import { QueryContent, type QueryState } from '@/components/features/common/QueryContent'
 import { IconButton } from '@/components/primitives/IconButton'
-import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useAssistantStatus, useThread } from '@/hooks/assistant'
 import { navigateTo } from '@/navigation/navigate'
@@ -20,7 +22,8 @@ export function AssistantScreen({ route, navigation }: ScreenProps<'Assistant'>)
   const status = useAssistantStatus()
   const thread = useThread(threadId)
   const query: QueryState = threadId ? thread : status
-  const isConfigured = status.data?.isConfigured ?? false
+  // An open thread has no retry for a failed status request, so it assumes a configured model.
+  const isConfigured = status.data?.isConfigured ?? thread.data !== undefined
   const isThreadDeleted = thread.error !== null && toApiError(thread.error).code === 'not_found'
   const openThread = (id: string | undefined): void => navigation.setParams({ threadId: id })
 
@@ -64,7 +67,7 @@ export function AssistantScreen({ route, navigation }: ScreenProps<'Assistant'>)
         >
           <QueryContent
             query={query}
-            skeleton={threadId ? <TranscriptSkeleton /> : <RowsSkeleton rowCount={4} />}
+            skeleton={threadId ? <TranscriptSkeleton /> : <AssistantWelcomeSkeleton />}
           >
             {() =>
               isConfigured ? (

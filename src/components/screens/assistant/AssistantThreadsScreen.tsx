@@ -13,9 +13,11 @@ import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useDeleteThread, useThreads } from '@/hooks/assistant'
 import { formatDayLabel, formatTime } from '@/lib/dates'
 import { navigateTo } from '@/navigation/navigate'
+import { useIsOffline } from '@/stores/connectivity'
 
 function ThreadRow({ thread, onDelete }: { thread: ThreadItem; onDelete: () => void }) {
   const { t } = useTranslation()
+  const isOffline = useIsOffline()
   const { id, title, hasSummary, updatedAt } = thread
   const time = formatTime(updatedAt)
   return (
@@ -33,6 +35,7 @@ function ThreadRow({ thread, onDelete }: { thread: ThreadItem; onDelete: () => v
         icon="trash-2"
         color="textSecondary"
         label={t('assistant.threads.deleteNamed', { title })}
+        isDisabled={isOffline}
         onPress={onDelete}
         className="-mr-2.5"
       />
