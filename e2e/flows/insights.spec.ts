@@ -1,8 +1,8 @@
 import type { Account, Backend } from '../support/backend'
 import { expect, test } from '../support/fixtures'
+import { createCsv, LEVEL_1 } from '../support/reports'
 
-const LEVEL_1 = { level: 1, minDiamonds: 10_000, minHours: 20, bonusIdr: 200_000 }
-const REPORT = 'handle,diamonds,hours,valid days\ndinda,12000,25,10\nraka,9400,25,10'
+const REPORT = createCsv('dinda,12000,25,10', 'raka,9400,25,10')
 
 async function createImportedAgency(backend: Backend): Promise<Account> {
   const account = await backend.createAgency()

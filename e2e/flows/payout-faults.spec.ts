@@ -30,7 +30,7 @@ async function approveWithFault(
 const clearFault = (backend: Backend): Promise<unknown> =>
   backend.runSimulatorAction('set-fault', { kind: 'none' })
 
-async function expectUntouched(): Promise<void> {
+async function expectPendingAndNotDebited(): Promise<void> {
   expect([await agency.getStatus(withdrawalId), await agency.getBalance()]).toEqual([
     'pending',
     BALANCE_IDR,
@@ -58,7 +58,7 @@ test('a 401 while approving returns to the same withdrawal and resubmits nothing
   await app.signIn(agency.account.email)
   await outcomeCheck
   await expect(app.getText('Waiting for your decision')).toBeVisible()
-  await expectUntouched()
+  await expectPendingAndNotDebited()
 
   await app.getButton(APPROVE_BUTTON).click()
   await app.enterPin()
@@ -73,17 +73,17 @@ test('a 401 while rejecting keeps the typed reason', async ({ app, backend }) =>
   await app.enterPin()
   await app.signIn(agency.account.email)
   await expect(app.getField('Reason')).toHaveValue('Use your own account')
-  await expectUntouched()
+  await expectPendingAndNotDebited()
 
   await app.getButton('Reject withdrawal').click()
   await app.enterPin()
   await expect(app.getText('Rejected the request from Andini Putri.')).toBeVisible()
 })
 
-test('a 423 while approving shows the lock and moves nothing', async ({ app, backend }) => {
+test('a 423 while approving shows the lock and debits nothing', async ({ app, backend }) => {
   await approveWithFault(app, backend, { kind: '423' })
   await expect(app.getText(/^PIN entry is locked/)).toBeVisible()
-  await expectUntouched()
+  await expectPendingAndNotDebited()
 })
 
 test('a 500 while approving shows an unknown outcome until the server answers', async ({
@@ -92,7 +92,7 @@ test('a 500 while approving shows an unknown outcome until the server answers', 
 }) => {
   await approveWithFault(app, backend, { kind: '500' })
   await expect(app.getText(UNKNOWN_OUTCOME)).toBeVisible()
-  await expectUntouched()
+  await expectPendingAndNotDebited()
   await clearFault(backend)
   await expect(app.getText(APPROVED_TOAST)).toBeVisible()
   await expectApprovedOnce(app, backend)
@@ -105,7 +105,7 @@ test('an approval that is delayed past the timeout is applied once', async ({ ap
   await expectApprovedOnce(app, backend)
 })
 
-test('a dropped response ends in the true outcome', async ({ app, backend }) => {
+test('a dropped response is resolved to the stored outcome', async ({ app, backend }) => {
   await approveWithFault(app, backend, { kind: 'drop-response' })
   await expect(app.getText(UNKNOWN_OUTCOME)).toBeVisible()
   await clearFault(backend)

@@ -2,6 +2,7 @@ import type { Locator } from '@playwright/test'
 import { shiftMonth } from '../../src/lib/dates'
 import type { Account, Backend } from '../support/backend'
 import { expect, test } from '../support/fixtures'
+import { getLastMonth, LEVEL_1 } from '../support/reports'
 
 const REPORT = 'handle,diamonds,hours\ndinda.ayu,12000,25\nraka_p,13000,10\n'
 
@@ -10,10 +11,8 @@ async function createAgencyWithRecap(backend: Backend): Promise<Account> {
   const account = await backend.createAgency()
   await backend.createCreator(account, 'dinda.ayu', 'Dinda Ayu')
   await backend.createCreator(account, 'raka_p', 'Raka Pratama')
-  await backend.callWithPin(account, 'PUT', '/bonus-levels', {
-    levels: [{ level: 1, minDiamonds: 10_000, minHours: 20, bonusIdr: 200_000 }],
-  })
-  await backend.importReport(account, shiftMonth(account.owner.agency.currentMonth, -1), REPORT)
+  await backend.callWithPin(account, 'PUT', '/bonus-levels', { levels: [LEVEL_1] })
+  await backend.importReport(account, getLastMonth(account), REPORT)
   return account
 }
 

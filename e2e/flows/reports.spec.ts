@@ -151,7 +151,7 @@ test("a cancelled upload opens no preview, and another month's file offers its m
   await expect(app.getText('Rp 75 per diamond')).toBeVisible()
 })
 
-test('a month that was imported without levels takes them from its notice', async ({
+test('a month that was imported without levels is recalculated with new ones from its notice', async ({
   app,
   backend,
 }) => {

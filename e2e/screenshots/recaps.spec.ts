@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto'
 import { shiftMonth } from '../../src/lib/dates'
 import type { Account, Backend } from '../support/backend'
 import { test } from '../support/fixtures'
+import { getLastMonth } from '../support/reports'
 import { captureScreen, saveScreenshot } from '../support/screenshots'
 
-const getLastMonth = (account: Account): string => shiftMonth(account.owner.agency.currentMonth, -1)
-
-async function getCreatorId(backend: Backend, account: Account): Promise<string> {
+async function getSampleCreatorId(backend: Backend, account: Account): Promise<string> {
   const { items } = await backend.callAsOwner(
     account,
     'GET',
@@ -20,12 +19,12 @@ captureScreen('creators', '/creators')
 captureScreen(
   'creator-bonus',
   async (backend, account) =>
-    `/recap/${getLastMonth(account)}/creators/${await getCreatorId(backend, account)}`,
+    `/recap/${getLastMonth(account)}/creators/${await getSampleCreatorId(backend, account)}`,
   { hasNoEmptyState: true },
 )
 captureScreen(
   'creator-profile',
-  async (backend, account) => `/creators/${await getCreatorId(backend, account)}`,
+  async (backend, account) => `/creators/${await getSampleCreatorId(backend, account)}`,
   { hasNoEmptyState: true },
 )
 
@@ -49,7 +48,7 @@ test('creators-states', async ({ app, page, demoOwner }) => {
 })
 
 test('creator-profile-states', async ({ app, page, backend, demoOwner }) => {
-  await app.openAs(demoOwner, `/creators/${await getCreatorId(backend, demoOwner)}`)
+  await app.openAs(demoOwner, `/creators/${await getSampleCreatorId(backend, demoOwner)}`)
   await app.getButton(/^Add violation/).scrollIntoViewIfNeeded()
   await saveScreenshot(page, 'creator-profile-manage')
   await app.getButton(/^Mark inactive/).click()

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto'
 import type { Account, Backend } from './backend'
+import { createCsv, LEVEL_1 } from './reports'
 
 export const MONTH = '2026-05'
 export const BALANCE_IDR = 5_000_000
 
-const REPORT = 'handle,diamonds,hours,valid days\nandini88,12000,25,10\nraka_p,12000,25,10'
+const REPORT = createCsv('andini88,12000,25,10', 'raka_p,12000,25,10')
 
 /** An agency whose two creators each have a net of Rp 920.000, with a bonus of Rp 200.000. */
 export type PayoutAgency = {
@@ -24,9 +25,7 @@ export async function createPayoutAgency(
   const account = await backend.createAgency({ balanceIdr })
   const andiniId = await backend.createCreator(account, 'andini88', 'Andini Putri')
   const rakaId = await backend.createCreator(account, 'raka_p', 'Raka Pratama')
-  await backend.callWithPin(account, 'PUT', '/bonus-levels', {
-    levels: [{ level: 1, minDiamonds: 10_000, minHours: 20, bonusIdr: 200_000 }],
-  })
+  await backend.callWithPin(account, 'PUT', '/bonus-levels', { levels: [LEVEL_1] })
   await backend.importReport(account, MONTH, REPORT)
   return {
     account,

@@ -1,3 +1,4 @@
+import { shiftMonth } from '../../src/lib/dates'
 import type { AppDriver } from './app-driver'
 import type { Account, Backend } from './backend'
 
@@ -7,10 +8,8 @@ export const LEVEL_1 = { level: 1, minDiamonds: 10_000, minHours: 20, bonusIdr: 
 export const createCsv = (...lines: string[]): string =>
   ['handle,diamonds,hours,valid days', ...lines].join('\n')
 
-export function getLastMonth({ owner }: Account): string {
-  const [year, month] = owner.agency.currentMonth.split('-').map(Number)
-  return new Date(Date.UTC(year, month - 2)).toISOString().slice(0, 7)
-}
+export const getLastMonth = ({ owner }: Account): string =>
+  shiftMonth(owner.agency.currentMonth, -1)
 
 export async function chooseReportFile(
   app: AppDriver,
