@@ -52,7 +52,9 @@ export function useApproveWithdrawal(): Write<Withdrawal> {
   })
 }
 
-export function useApproveWithdrawals(onSuccess: () => void): Write<Withdrawal[], BatchApproval> {
+export function useApproveWithdrawals(
+  onSuccess: (approval: BatchApproval) => void,
+): Write<Withdrawal[]> {
   const { t } = useTranslation()
   return useWrite({
     request: (batch: Withdrawal[]) => withdrawalsApi.approveWithdrawals(batch.map(({ id }) => id)),
@@ -61,9 +63,9 @@ export function useApproveWithdrawals(onSuccess: () => void): Write<Withdrawal[]
       amountIdr: sumWithdrawals(batch),
       description: batch.map(({ displayName }) => displayName).join(', '),
     }),
-    onSuccess({ results }) {
-      playHaptic(results.some(({ refusal }) => refusal) ? 'error' : 'success')
-      onSuccess()
+    onSuccess(approval) {
+      playHaptic(approval.results.some(({ refusal }) => refusal) ? 'error' : 'success')
+      onSuccess(approval)
     },
   })
 }

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import type { WithdrawalWithNet } from '@/api/withdrawals'
+import { checkPendingWrites } from '@/session/write-outcome'
 import type { InMemoryApi } from '../../dev/in-memory-api'
 import { createTestApi, enterPin, pressButton, renderApp } from '../support/render-app'
 
@@ -46,6 +47,35 @@ test('"Select all" leaves out a request that is not covered', async () => {
   expect(api.listRequests('post', '/withdrawals/approve')).toMatchObject([
     { body: { withdrawalIds: ['covered'] } },
   ])
+})
+
+test('a batch whose outcome arrives after the PIN sheet closed shows its refusals', async () => {
+  const refusal = { code: 'insufficient_balance', message: '', shortfallIdr: 100_000 }
+  api.on('post', '/withdrawals/approve', {
+    debitedIdr: 0,
+    results: [{ withdrawal: COVERED, refusal }],
+  })
+  await renderApp({ api, path: '/withdrawals' })
+  for (const name of ['Select', 'Select all', 'Approve 1 withdrawal']) await pressButton(name)
+  api.setFault(500, '/approve')
+  await enterPin()
+  await pressButton('Tell me when you know')
+
+  api.setFault(null)
+  await act(checkPendingWrites)
+
+  expect(await screen.findByText('0 of 1 approved')).toBeOnTheScreen()
+  expect(screen.getByText('Your balance is Rp 100.000 short.')).toBeOnTheScreen()
+})
+
+test('a shortfall disables approving on the detail screen and offers a top-up', async () => {
+  api
+    .on('get', '/withdrawals/{id}', COVERED)
+    .on('get', '/withdrawals/summary', { pendingCount: 1, balanceIdr: 400_000 })
+  await renderApp({ api, path: '/withdrawals/covered' })
+  expect(await screen.findByText('Your balance is Rp 100.000 short.')).toBeOnTheScreen()
+  expect(screen.getByRole('button', { name: 'Approve Rp 500.000 for Dinda Ayu' })).toBeDisabled()
+  expect(screen.getByRole('button', { name: 'Top up' })).toBeEnabled()
 })
 
 test('a typed reason survives closing the sheet and does not carry over to another request', async () => {

@@ -11,7 +11,7 @@ import { formatRupiah } from '@/lib/format'
 
 type Props = { approval: BatchApproval; onClose: () => void }
 
-/** Refused withdrawals come first, because they still need the owner. */
+/** Refused withdrawals come first, because they remain pending. */
 export function BatchResultSheet({ approval: { results, debitedIdr }, onClose }: Props) {
   const { t } = useTranslation()
   const refused = results.filter(({ refusal }) => refusal)

@@ -7,11 +7,18 @@ import { exceedsAvailableNet } from '@/lib/withdrawals'
 type Props = {
   withdrawal: WithdrawalWithNet
   placement: 'card' | 'footer'
+  exceedsBalance?: boolean
   onApprove: () => void
   onReject: () => void
 }
 
-export function DecisionButtons({ withdrawal, placement, onApprove, onReject }: Props) {
+export function DecisionButtons({
+  withdrawal,
+  placement,
+  exceedsBalance,
+  onApprove,
+  onReject,
+}: Props) {
   const { t } = useTranslation()
   const { displayName, amountIdr } = withdrawal
   const size = placement === 'footer' ? 'large' : 'medium'
@@ -29,7 +36,7 @@ export function DecisionButtons({ withdrawal, placement, onApprove, onReject }: 
         accessibilityLabel={t('withdrawals.approveFor', { displayName, amountIdr })}
         variant={placement === 'footer' ? 'accent' : 'solid'}
         size={size}
-        isDisabled={exceedsAvailableNet(withdrawal)}
+        isDisabled={exceedsAvailableNet(withdrawal) || exceedsBalance}
         onPress={onApprove}
         className="flex-1"
       />

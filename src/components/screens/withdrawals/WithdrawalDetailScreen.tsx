@@ -31,6 +31,7 @@ function DecisionFooter({ withdrawal }: { withdrawal: WithdrawalWithNet }) {
       <DecisionButtons
         withdrawal={withdrawal}
         placement="footer"
+        exceedsBalance={shortfallIdr > 0}
         onApprove={() => approval.submit(withdrawal)}
         onReject={() => setIsRejecting(true)}
       />

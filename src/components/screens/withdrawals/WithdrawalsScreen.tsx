@@ -1,6 +1,7 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import type { WithdrawalTab } from '@/api/withdrawals'
+import type { BatchApproval, WithdrawalTab } from '@/api/withdrawals'
 import { BatchFooter } from '@/components/features/withdrawals/BatchFooter'
 import { BatchResultSheet } from '@/components/features/withdrawals/BatchResultSheet'
 import { useBatchSelection } from '@/components/features/withdrawals/useBatchSelection'
@@ -25,7 +26,12 @@ export function WithdrawalsScreen({ route, navigation }: ScreenProps<'Withdrawal
   const { data: summary } = usePendingSummary()
   const pending = tab === 'pending' ? (withdrawals.data ?? []) : []
   const selection = useBatchSelection(pending)
-  const batchApproval = useApproveWithdrawals(selection.stopSelecting)
+  // The write's own `result` is unset for an outcome that arrives after the PIN sheet has closed.
+  const [batchResult, setBatchResult] = useState<BatchApproval | null>(null)
+  const batchApproval = useApproveWithdrawals((approval) => {
+    selection.stopSelecting()
+    setBatchResult(approval)
+  })
 
   function getTabLabel(value: WithdrawalTab): string {
     const label = t(`withdrawals.status.${value}`)
@@ -83,8 +89,8 @@ export function WithdrawalsScreen({ route, navigation }: ScreenProps<'Withdrawal
           }
         />
       )}
-      {batchApproval.result && (
-        <BatchResultSheet approval={batchApproval.result} onClose={batchApproval.reset} />
+      {batchResult && (
+        <BatchResultSheet approval={batchResult} onClose={() => setBatchResult(null)} />
       )}
     </ScreenFrame>
   )
