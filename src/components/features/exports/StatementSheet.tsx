@@ -11,6 +11,7 @@ import { Sheet } from '@/components/primitives/Sheet'
 import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { useStatementText } from '@/hooks/exports'
+import { formatRecentTime } from '@/lib/dates'
 import { showToast } from '@/lib/toast'
 import { useServices } from '@/services/services'
 import { useIsOffline } from '@/stores/connectivity'
@@ -40,11 +41,13 @@ export function StatementSheet({
   const { share } = useServices()
   const isOffline = useIsOffline()
   const query = useStatementText(statementKey, isOpen)
+  // After a failed refetch, the cached text may state a net that has changed since.
+  const statement = query.isError && !isOffline ? undefined : query.data
 
   async function shareText(): Promise<void> {
-    if (!query.data) return
+    if (!statement) return
     // On iOS the share sheet is presented from this modal, so the modal closes after it.
-    const isShared = await share.shareText(query.data.text).then(
+    const isShared = await share.shareText(statement.text).then(
       () => true,
       () => false,
     )
@@ -72,7 +75,7 @@ export function StatementSheet({
             icon="message-circle"
             size="large"
             isLoading={query.isFetching && !isOffline}
-            isDisabled={!query.data}
+            isDisabled={!statement}
             onPress={shareText}
           />
         </>
@@ -85,7 +88,12 @@ export function StatementSheet({
         value={statementKey.language}
         onChange={onLanguageChange}
       />
-      <QueryContent query={query} skeleton={<CardSkeleton lineCount={9} />}>
+      {isOffline && statement && (
+        <Text variant="footnote" color="warning">
+          {t('common.offline.bar', { time: formatRecentTime(query.dataUpdatedAt) })}
+        </Text>
+      )}
+      <QueryContent query={{ ...query, data: statement }} skeleton={<CardSkeleton lineCount={9} />}>
         {({ text }) => (
           <Card>
             <Text variant="footnote" selectable>
