@@ -22,8 +22,9 @@ export function useRoster(): UseQueryResult<Roster> {
   return useApiQuery(creatorsApi.getRoster())
 }
 
+/** The query is disabled while `id` is empty. */
 export function useCreatorProfile(id: string): UseQueryResult<CreatorProfile> {
-  return useApiQuery(creatorsApi.getProfile(id))
+  return useApiQuery(creatorsApi.getProfile(id), { enabled: id !== '' })
 }
 
 export function useCreatorMonths(id: string): ListQuery<CreatorMonth> {

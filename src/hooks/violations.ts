@@ -18,7 +18,7 @@ function summariseCut(displayName: string, month: string, amountIdr: number): Pi
   return { title: i18next.t('violations.cut.title'), amountIdr, description }
 }
 
-const describeSaved = ({ deductionIdr }: Violation): string =>
+const describeSavedViolation = ({ deductionIdr }: Violation): string =>
   deductionIdr > 0
     ? i18next.t('violations.cut.done', { deductionIdr })
     : i18next.t('violations.form.done')
@@ -27,7 +27,7 @@ export function useViolationBoard(category?: ViolationCategory): ListQuery<Board
   return useApiList(violationsApi.listBoard(category))
 }
 
-/** It stays idle while `creatorId` is empty. */
+/** The query is disabled while `creatorId` is empty. */
 export function useMonthViolations(
   creatorId: string,
   month: string,
@@ -43,7 +43,7 @@ export function useAddViolation(displayName: string, onSuccess: () => void): Wri
     pin: ({ month, deductionIdr }) =>
       deductionIdr ? summariseCut(displayName, month, deductionIdr) : undefined,
     showsErrorInline: true,
-    successMessage: describeSaved,
+    successMessage: describeSavedViolation,
     onSuccess,
   })
 }
@@ -57,7 +57,7 @@ export function useAttachDeduction(
     request: (deductionIdr: number) => violationsApi.attachDeduction(id, deductionIdr),
     pin: (deductionIdr) => summariseCut(displayName, month, deductionIdr),
     showsErrorInline: true,
-    successMessage: describeSaved,
+    successMessage: describeSavedViolation,
     onSuccess,
   })
 }

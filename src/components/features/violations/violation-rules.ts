@@ -10,6 +10,8 @@ export const violationSchema = z.object({
   note: createTextRule(inputLimits['post /violations'].note),
 })
 
+export type ViolationFormValues = z.input<typeof violationSchema> & { deductionIdr: number | null }
+
 /** `remainingBonusIdr` comes from the server, which checks it again. */
 export function createDeductionRule(remainingBonusIdr: number): Schema<number, number | null> {
   const limits = inputLimits['post /violations/{id}/deduction'].deductionIdr
@@ -19,4 +21,15 @@ export function createDeductionRule(remainingBonusIdr: number): Schema<number, n
       message: i18next.t('violations.errors.deduction_exceeds_bonus', { remainingBonusIdr }),
     }),
   )
+}
+
+/** With no bonus left to cut, the field is hidden, so an amount typed earlier is discarded. */
+export function createOptionalDeductionRule(remainingBonusIdr: number): Schema<number | null> {
+  if (remainingBonusIdr === 0) {
+    return z
+      .number()
+      .nullable()
+      .transform(() => null)
+  }
+  return createDeductionRule(remainingBonusIdr).or(z.literal(0).nullable())
 }

@@ -1,27 +1,25 @@
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { z } from 'zod/v3'
-import { creatorsApi } from '@/api/creators'
 import { DiscardGuard } from '@/components/features/common/DiscardGuard'
 import { FormTextField } from '@/components/features/common/FormFields'
-import { QueryContent } from '@/components/features/common/QueryContent'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { CreatorField, type ChosenCreator } from '@/components/features/violations/CreatorField'
 import {
-  createDeductionRule,
+  createOptionalDeductionRule,
   violationSchema,
 } from '@/components/features/violations/violation-rules'
-import { CategoryField, DeductionField } from '@/components/features/violations/ViolationFields'
+import { ViolationDeduction } from '@/components/features/violations/ViolationDeduction'
+import { CategoryField } from '@/components/features/violations/ViolationFields'
 import { Notice } from '@/components/primitives/Notice'
 import { SelectField } from '@/components/primitives/SelectField'
-import { Skeleton } from '@/components/primitives/Skeleton'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useOwner } from '@/hooks/account'
-import { useApiQuery } from '@/hooks/useApiQuery'
+import { useCreatorProfile } from '@/hooks/creators'
 import { useAddViolation, useMonthViolations } from '@/hooks/violations'
-import { formatMonth, shiftMonth } from '@/lib/dates'
+import { formatMonth } from '@/lib/dates'
 import { createResolver } from '@/lib/form-resolver'
+import { listRecentMonths } from '@/lib/months'
 import { closeForm } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 
@@ -30,21 +28,16 @@ const SELECTABLE_MONTH_COUNT = 12
 export function AddViolationScreen({ route }: ScreenProps<'AddViolation'>) {
   const { t } = useTranslation()
   const { currentMonth } = useOwner().agency
-  const presetId = route.params?.creatorId ?? ''
-  const { data: presetCreator } = useApiQuery(creatorsApi.getProfile(presetId), {
-    enabled: presetId !== '',
-  })
+  const { data: presetCreator } = useCreatorProfile(route.params?.creatorId ?? '')
   const [chosenCreator, setChosenCreator] = useState<ChosenCreator>()
   const creator = chosenCreator ?? presetCreator
   const [month, setMonth] = useState(currentMonth)
   const monthViolations = useMonthViolations(creator?.id ?? '', month)
   const addition = useAddViolation(creator?.displayName ?? '', closeForm)
 
-  const deductionRule = createDeductionRule(monthViolations.data?.remainingBonusIdr ?? 0)
+  const deductionRule = createOptionalDeductionRule(monthViolations.data?.remainingBonusIdr ?? 0)
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: createResolver(
-      violationSchema.extend({ deductionIdr: deductionRule.or(z.literal(0).nullable()) }),
-    ),
+    resolver: createResolver(violationSchema.extend({ deductionIdr: deductionRule })),
     defaultValues: { category: 'content', note: '', deductionIdr: null },
   })
 
@@ -53,9 +46,7 @@ export function AddViolationScreen({ route }: ScreenProps<'AddViolation'>) {
   const submitForm = handleSubmit((values) => {
     if (creator) addition.submit({ ...values, creatorId: creator.id, month })
   })
-  const months = Array.from({ length: SELECTABLE_MONTH_COUNT }, (_, index) =>
-    shiftMonth(currentMonth, -index),
-  )
+  const months = listRecentMonths(currentMonth, SELECTABLE_MONTH_COUNT)
 
   return (
     <ScrollingScreen
@@ -98,28 +89,7 @@ export function AddViolationScreen({ route }: ScreenProps<'AddViolation'>) {
         hint={t('violations.form.noteHint')}
         multiline
       />
-      {creator && (
-        <QueryContent query={monthViolations} skeleton={<Skeleton className="h-12" />}>
-          {({ remainingBonusIdr, overpaymentThresholdIdr }) =>
-            remainingBonusIdr ? (
-              <DeductionField
-                control={control}
-                name="deductionIdr"
-                label={t('violations.form.deduction')}
-                remainingBonusIdr={remainingBonusIdr}
-                overpaymentThresholdIdr={overpaymentThresholdIdr}
-              />
-            ) : (
-              <Notice
-                message={t(
-                  `violations.form.${remainingBonusIdr === null ? 'noRecap' : 'noBonus'}`,
-                  { month },
-                )}
-              />
-            )
-          }
-        </QueryContent>
-      )}
+      {creator && <ViolationDeduction control={control} month={month} query={monthViolations} />}
       <DiscardGuard control={control} />
     </ScrollingScreen>
   )
