@@ -8,8 +8,8 @@ export type InsightKind = Insight['kind']
 
 export const insightsApi = {
   getSummary: () => createRequest('get', '/insights', {}),
-  listOfKind: (kind: InsightKind) =>
+  listKindInsights: (kind: InsightKind) =>
     createRequest('get', '/insights/creators', { query: { kind } }),
-  listOfCreator: (id: string) =>
+  listCreatorInsights: (id: string) =>
     createRequest('get', '/creators/{id}/insights', { params: { id } }),
 }

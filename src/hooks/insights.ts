@@ -12,9 +12,9 @@ export function useInsightSummary(): UseQueryResult<InsightSummary> {
 }
 
 export function useInsightsOfKind(kind: InsightKind): ListQuery<CreatorInsight> {
-  return useApiList(insightsApi.listOfKind(kind))
+  return useApiList(insightsApi.listKindInsights(kind))
 }
 
 export function useInsightsOfCreator(id: string): UseQueryResult<{ insights: CreatorInsight[] }> {
-  return useApiQuery(insightsApi.listOfCreator(id))
+  return useApiQuery(insightsApi.listCreatorInsights(id))
 }

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { INSIGHT_APPEARANCES, parseInsightKind } from '@/components/features/insights/insight-kinds'
 import { InsightCreatorRow } from '@/components/features/insights/InsightCreatorRow'
@@ -8,9 +7,9 @@ import { useInsightsOfKind } from '@/hooks/insights'
 import { formatMonth } from '@/lib/dates'
 import { PagedList } from './PagedList'
 
-type Props = { kind: string; header?: ReactNode }
+type Props = { kind: string }
 
-export function InsightCreatorList({ kind: kindParam, header }: Props) {
+export function InsightCreatorList({ kind: kindParam }: Props) {
   const { t } = useTranslation()
   const kind = parseInsightKind(kindParam)
   const insights = useInsightsOfKind(kind)
@@ -19,14 +18,11 @@ export function InsightCreatorList({ kind: kindParam, header }: Props) {
     <PagedList
       query={insights}
       header={
-        <>
-          {header}
-          {insights.data?.length ? (
-            <Text variant="footnote" color="textSecondary">
-              {rule}
-            </Text>
-          ) : null}
-        </>
+        Boolean(insights.data?.length) && (
+          <Text variant="footnote" color="textSecondary">
+            {rule}
+          </Text>
+        )
       }
       getKey={(item) => item.creatorId}
       getSectionLabel={({ month, isProvisional }) =>

@@ -4,7 +4,6 @@ export const insightsTexts = {
   sendMessage: 'Message {{name}}',
   emptyTitle: 'Nobody right now',
   emptyDescription: 'This list updates with each report you import.',
-  statuses: { inactive: 'Inactive', left: 'Left' },
   kinds: {
     near_level: {
       label: 'Near a level',
@@ -66,6 +65,9 @@ export const insightsTexts = {
     on_pace: 'Heading for level {{level}}, with {{shortfall}} to go',
     declining: 'Down {{changePct, integer}}% to {{diamonds, integer}} diamonds',
     rising: 'Up {{changePct, integer}}% to {{diamonds, integer}} diamonds',
+    declining_per_day:
+      'Down {{changePct, integer}}% per day, {{diamonds, integer}} diamonds so far',
+    rising_per_day: 'Up {{changePct, integer}}% per day, {{diamonds, integer}} diamonds so far',
     stopped: 'Had {{previousDiamonds, integer}} diamonds in {{previousMonth}}',
     top_earner: '{{sharePct}}% of income · {{diamonds, integer}} diamonds',
   },
@@ -80,6 +82,10 @@ export const insightsTexts = {
       "Hi {{name}}, I noticed that {{month, month}} has been quieter for you. Is everything all right? Let's talk about what would help.",
     rising:
       "Hi {{name}}, your diamonds are up {{changePct, integer}}% in {{month, month}}. Well done! Tell me what's working, so that we can build on it.",
+    declining_per_day:
+      "Hi {{name}}, I noticed that {{month, month}} has been quieter for you so far. Is everything all right? Let's talk about what would help.",
+    rising_per_day:
+      "Hi {{name}}, your diamonds per day are up {{changePct, integer}}% so far in {{month, month}}. Well done! Tell me what's working, so that we can build on it.",
     stopped:
       "Hi {{name}}, we've missed your lives in {{month, month}}. Is everything all right? If anything is in the way, tell me and we'll sort it out together.",
     top_earner:

@@ -6,7 +6,6 @@ export const insightsTexts: typeof english = {
   sendMessage: 'Kirim pesan ke {{name}}',
   emptyTitle: 'Belum ada siapa pun',
   emptyDescription: 'Daftar ini diperbarui setiap kali Anda mengimpor laporan.',
-  statuses: { inactive: 'Nonaktif', left: 'Keluar' },
   kinds: {
     near_level: {
       label: 'Hampir naik level',
@@ -68,6 +67,10 @@ export const insightsTexts: typeof english = {
     on_pace: 'Menuju level {{level}}, tinggal {{shortfall}}',
     declining: 'Turun {{changePct, integer}}% menjadi {{diamonds, integer}} berlian',
     rising: 'Naik {{changePct, integer}}% menjadi {{diamonds, integer}} berlian',
+    declining_per_day:
+      'Turun {{changePct, integer}}% per hari, {{diamonds, integer}} berlian sejauh ini',
+    rising_per_day:
+      'Naik {{changePct, integer}}% per hari, {{diamonds, integer}} berlian sejauh ini',
     stopped: 'Meraih {{previousDiamonds, integer}} berlian pada {{previousMonth}}',
     top_earner: '{{sharePct}}% pendapatan · {{diamonds, integer}} berlian',
   },
@@ -82,6 +85,10 @@ export const insightsTexts: typeof english = {
       'Hai {{name}}, sepertinya {{month, month}} lebih sepi buat kamu. Semua baik-baik saja? Yuk, ngobrol soal apa yang bisa kami bantu.',
     rising:
       'Hai {{name}}, berlianmu naik {{changePct, integer}}% di {{month, month}}. Keren! Cerita dong apa yang berhasil, supaya bisa kita kembangkan.',
+    declining_per_day:
+      'Hai {{name}}, sejauh ini {{month, month}} sepertinya lebih sepi buat kamu. Semua baik-baik saja? Yuk, ngobrol soal apa yang bisa kami bantu.',
+    rising_per_day:
+      'Hai {{name}}, sejauh ini berlian harianmu naik {{changePct, integer}}% di {{month, month}}. Keren! Cerita dong apa yang berhasil, supaya bisa kita kembangkan.',
     stopped:
       'Hai {{name}}, kami kangen live kamu di {{month, month}}. Semua baik-baik saja? Kalau ada kendala, kabari ya, kita cari solusinya bersama.',
     top_earner:

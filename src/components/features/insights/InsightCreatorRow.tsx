@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { CreatorInsight } from '@/api/insights'
-import { Avatar } from '@/components/primitives/Avatar'
-import { Badge } from '@/components/primitives/Badge'
+import { CreatorStatusBadge } from '@/components/features/creators/CreatorStatusBadge'
+import { RowAvatar } from '@/components/features/creators/RowAvatar'
 import { ListRow } from '@/components/primitives/ListRow'
 import { navigateTo } from '@/navigation/navigate'
 import { describeInsight } from './insight-texts'
@@ -18,9 +18,9 @@ export function InsightCreatorRow({ item }: Props) {
     <View className="flex-row items-center">
       <View className="flex-1">
         <ListRow
-          leading={<Avatar name={displayName} />}
+          leading={<RowAvatar name={displayName} />}
           title={displayName}
-          titleAccessory={status !== 'active' && <Badge label={t(`insights.statuses.${status}`)} />}
+          titleAccessory={status !== 'active' && <CreatorStatusBadge status={status} />}
           description={describeInsight(t, item).description}
           descriptionLineCount={4}
           trailing={false}

@@ -45,9 +45,11 @@ export function describeInsight(
     case 'declining':
     case 'rising': {
       const values = { ...insight, name, month, changePct: Math.abs(insight.changePct) }
+      // A provisional month's `changePct` compares daily averages, not the two months' totals.
+      const key = isProvisional ? (`${insight.kind}_per_day` as const) : insight.kind
       return {
-        description: t(`insights.descriptions.${insight.kind}`, values),
-        message: t(`insights.messages.${insight.kind}`, values),
+        description: t(`insights.descriptions.${key}`, values),
+        message: t(`insights.messages.${key}`, values),
       }
     }
     case 'stopped': {
