@@ -5,6 +5,7 @@ import type { CostComparison } from '@/api/bonus-levels'
 import { FormNumberField } from '@/components/features/common/FormFields'
 import { Card } from '@/components/primitives/Card'
 import { IconButton } from '@/components/primitives/IconButton'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import type { LevelForm } from './level-form'
 import { useSimulation } from './SimulationProvider'
@@ -66,6 +67,20 @@ export function LevelCard({ control, index, onRemove }: Props) {
               className={columnIndex === 0 ? 'flex-1' : 'w-[36%]'}
             />
           ))}
+        </View>
+      ))}
+    </Card>
+  )
+}
+
+export function LevelCardSkeleton() {
+  return (
+    <Card className="gap-7">
+      <Skeleton className="h-5 w-1/3" />
+      {FIELD_ROWS.map(([name]) => (
+        <View key={name} className="flex-row gap-2">
+          <Skeleton className="h-12 flex-1" />
+          <Skeleton className="h-12 w-[36%]" />
         </View>
       ))}
     </Card>

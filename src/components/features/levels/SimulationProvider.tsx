@@ -29,7 +29,7 @@ function readValidLevels(getValues: LevelForm['getValues']): BonusLevel[] | unde
 
 type Props = { form: LevelForm; children: ReactNode }
 
-/** Simulates the draft once typing pauses. Only the users of `useSimulation` render again. */
+/** Simulates the draft once typing pauses. Only the consumers of `useSimulation` re-render. */
 export function SimulationProvider({ form: { getValues, subscribe }, children }: Props) {
   const [levels, setLevels] = useState(() => readValidLevels(getValues))
   const [month, selectMonth] = useState<string>()

@@ -1,15 +1,25 @@
 import type { ReactNode } from 'react'
-import { useFormState } from 'react-hook-form'
+import { useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import type { BonusLevel } from '@/api/bonus-levels'
-import { QueryContent, type QueryState } from '@/components/features/common/QueryContent'
+import type { QueryState } from '@/components/features/common/QueryContent'
 import { useLevelForm, type LevelForm } from '@/components/features/levels/level-form'
+import { LevelCardSkeleton } from '@/components/features/levels/LevelCard'
 import { LevelFormFooter } from '@/components/features/levels/LevelFormFooter'
 import { LevelTable } from '@/components/features/levels/LevelTable'
 import { SimulationProvider } from '@/components/features/levels/SimulationProvider'
 import { CardSkeleton } from '@/components/primitives/Skeleton'
+import { PendingScreen } from '@/components/sections/PendingScreen'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useBonusLevels } from '@/hooks/bonus-levels'
+
+const SKELETON = (
+  <>
+    <CardSkeleton lineCount={5} />
+    <LevelCardSkeleton />
+    <LevelCardSkeleton />
+  </>
+)
 
 type FrameProps = {
   form: LevelForm
@@ -18,11 +28,14 @@ type FrameProps = {
   children: ReactNode
 }
 
-/** Subscribes to `isDirty` apart from `children`, so that the first keystroke does not render them. */
+/** The footer is hidden while both the saved table and the draft are empty. */
 function LevelFrame({ form, hasSavedLevels, query, children }: FrameProps) {
   const { t } = useTranslation()
-  const { isDirty } = useFormState({ control: form.control })
-  const footer = (hasSavedLevels || isDirty) && <LevelFormFooter form={form} />
+  const hasDraftLevels = useWatch({
+    control: form.control,
+    compute: ({ levels }) => levels.length > 0,
+  })
+  const footer = (hasSavedLevels || hasDraftLevels) && <LevelFormFooter form={form} />
   return (
     <ScrollingScreen title={t('levels.title')} query={query} footer={footer}>
       {children}
@@ -45,14 +58,5 @@ export function BonusLevelsScreen() {
   const { t } = useTranslation()
   const query = useBonusLevels()
   if (query.data) return <LevelEditor savedLevels={query.data.levels} query={query} />
-  const skeleton = [5, 3, 3].map((lineCount, index) => (
-    <CardSkeleton key={index} lineCount={lineCount} />
-  ))
-  return (
-    <ScrollingScreen title={t('levels.title')} query={query}>
-      <QueryContent query={query} skeleton={skeleton}>
-        {() => null}
-      </QueryContent>
-    </ScrollingScreen>
-  )
+  return <PendingScreen title={t('levels.title')} query={query} skeleton={SKELETON} />
 }

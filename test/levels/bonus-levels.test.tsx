@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import type { BonusLevel, Simulation, SimulationInput } from '@/api/bonus-levels'
 import * as numberFieldModule from '@/components/primitives/NumberField'
+import * as frameModule from '@/components/sections/ScreenFrame'
 import { createTestApi, enterPin, pressButton, renderApp } from '../support/render-app'
 
 const LEVELS: BonusLevel[] = [
@@ -37,15 +38,18 @@ async function openLevels() {
 afterEach(() => jest.restoreAllMocks())
 
 test('a keystroke renders only its field, also when the simulation follows', async () => {
-  const numberField = jest.spyOn(numberFieldModule, 'NumberField')
+  const renderField = jest.spyOn(numberFieldModule, 'NumberField')
+  const renderFrame = jest.spyOn(frameModule, 'ScreenFrame')
   await openLevels()
-  numberField.mockClear()
+  renderField.mockClear()
+  renderFrame.mockClear()
 
   fireEvent.changeText(screen.getByLabelText('Bonus, level 2'), '650000')
   await screen.findByLabelText('Difference, +Rp 50.000')
 
-  const labels = numberField.mock.calls.map(([props]) => props['aria-label'])
+  const labels = renderField.mock.calls.map(([props]) => props['aria-label'])
   expect([...new Set(labels)]).toEqual(['Bonus, level 2'])
+  expect(renderFrame).not.toHaveBeenCalled()
 })
 
 test('removing a level renumbers those above it', async () => {
