@@ -29,7 +29,7 @@ async function downloadSample(): Promise<UploadFile['source']> {
 async function uploadSample(): Promise<void> {
   try {
     const file = { name: FILE_NAME, sizeBytes: undefined, source: await downloadSample() }
-    openPreview(await sendRequest(reportsApi.upload(createUploadBody(file))))
+    openPreview(await sendRequest(reportsApi.uploadReport(createUploadBody(file))))
   } catch (error) {
     showToast({ tone: 'error', message: describeError(error) })
   }

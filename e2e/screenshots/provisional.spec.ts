@@ -8,7 +8,7 @@ const LEVEL_2 = { level: 2, minDiamonds: 40_000, minHours: 40, minValidDays: 12,
 const FULL_REPORT = createCsv('ayu,31000,45,16', 'raka,52000,61,20', 'dinda,24000,30,12')
 const PARTIAL_REPORT = createCsv('ayu,18250,19.3,7', 'raka,38200,41,9', 'dinda,2100,4,2')
 
-/** Creates an agency with a full May and the first 10 days of June. The demo agency has no such month. */
+/** Creates an agency with a full May and the first 11 days of June. The demo agency has no such month. */
 async function createProvisionalAgency(
   backend: Backend,
 ): Promise<{ account: Account; creatorId: string }> {

@@ -12,7 +12,7 @@ export type ColumnMapping = Report['mapping']
 export type ReportField = keyof ColumnMapping['columns']
 
 export const reportsApi = {
-  upload: (body: FormData) => createRequest('post', '/reports', { body }),
+  uploadReport: (body: FormData) => createRequest('post', '/reports', { body }),
   getReport: (id: string) => createRequest('get', '/reports/{id}', { params: { id } }),
   updatePreview: (id: string, body: PreviewSettings) =>
     createRequest('patch', '/reports/{id}', { params: { id }, body }),
@@ -26,7 +26,7 @@ export const reportsApi = {
       params: { id, rowNumber },
       body: { creatorId },
     }),
-  confirm: (id: string, body: Confirmation) =>
+  confirmReport: (id: string, body: Confirmation) =>
     createRequest('post', '/reports/{id}/confirm', { params: { id }, body }),
   listVersions: () => createRequest('get', '/reports', {}),
   previewRestore: (id: string) =>

@@ -49,7 +49,7 @@ export function useReportVersions(): ListQuery<ReportVersion> {
   return useApiList(reportsApi.listVersions())
 }
 
-/** A write that answers with the edited preview, which is shown without waiting for a refetch. */
+/** A write whose response is the edited preview, which is cached without waiting for a refetch. */
 function usePreviewEdit<Input>(
   options: Omit<WriteOptions<Input, Report>, 'onSuccess'> & EditOptions,
 ): Write<Input, Report> {
@@ -97,7 +97,7 @@ export function useConfirmReport(
 ): Write<Confirmation> {
   const { t } = useTranslation()
   return useWrite({
-    request: (fields: Confirmation) => reportsApi.confirm(id, { ...fields, digest }),
+    request: (fields: Confirmation) => reportsApi.confirmReport(id, { ...fields, digest }),
     showsErrorInline,
     successMessage: ({ month }) => t('reports.confirm.done', { month }),
     onSuccess({ month }) {

@@ -26,7 +26,7 @@ export function useReportUpload(): ReportUpload {
 
   const write = useWrite({
     request: ({ file, month }: UploadInput) =>
-      reportsApi.upload(createUploadBody(file, month ? { month } : {})),
+      reportsApi.uploadReport(createUploadBody(file, month ? { month } : {})),
     sendOptions() {
       abortController.current = new AbortController()
       setSentFraction(0)

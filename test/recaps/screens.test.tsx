@@ -1,47 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import type { BonusDetail, Recap } from '@/api/recaps'
+import type { Recap } from '@/api/recaps'
 import { Refusal, type InMemoryApi } from '../../dev/in-memory-api'
 import { createTestApi, goOffline, pressButton, renderApp } from '../support/render-app'
-
-const LEVEL_1 = { level: 1, minDiamonds: 10_000, minHours: 20, minValidDays: 0, bonusIdr: 200_000 }
-const CREATOR = {
-  id: 'dinda',
-  handle: 'dinda.ayu',
-  displayName: 'Dinda Ayu',
-  status: 'active',
-  ugcEnabled: true,
-} as const
-const FIGURES = {
-  diamonds: 12_000,
-  liveMinutes: 1199,
-  royaltyIdr: 900_000,
-  commissionIdr: 180_000,
-  bonusIdr: 0,
-  deductionIdr: 0,
-  netIdr: 720_000,
-}
-const DECEMBER = {
-  month: '2026-12',
-  isProvisional: false,
-  isPaidExternally: false,
-  isWithdrawable: true,
-  coveredDayCount: 31,
-  terms: { rateIdr: 75, commissionPct: 20, levels: [LEVEL_1] },
-}
-const RECAP: Recap = {
-  ...DECEMBER,
-  calculatedAt: '2027-01-05T03:00:00Z',
-  totals: { ...FIGURES, creatorCount: 1, bonusIdr: 200_000, netIdr: 920_000 },
-}
-const DETAIL: BonusDetail = {
-  ...DECEMBER,
-  ...FIGURES,
-  creator: CREATOR,
-  validDays: 9,
-  levelReached: null,
-  nextLevel: { ...LEVEL_1, shortfall: { diamonds: 0, liveMinutes: 1, validDays: 0 } },
-}
-const EMPTY_PAGE = { items: [], nextCursor: null }
+import { DETAIL, EMPTY_PAGE, LEVEL_1, PROFILE, RECAP } from './fixtures'
 
 function createRecapApi(recap: Recap): InMemoryApi {
   return createTestApi()
@@ -109,13 +70,8 @@ test('the profile of an overpaid creator who has left states the amount and lock
   const api = createTestApi()
     .on('get', '/creators/{id}/months', EMPTY_PAGE)
     .on('get', '/creators/{id}', {
-      ...CREATOR,
+      ...PROFILE,
       status: 'left',
-      agencyId: 'agency-1',
-      externalId: null,
-      bankLabel: null,
-      joinedAt: '2026-03-01T03:00:00Z',
-      aliases: [],
       availableNetIdr: -240_000,
       overpaidIdr: 240_000,
     })
@@ -123,4 +79,12 @@ test('the profile of an overpaid creator who has left states the amount and lock
   expect(await screen.findByText(/^Overpaid by Rp 240\.000/)).toBeOnTheScreen()
   expect(screen.getByText('Rp 0')).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: /^Mark / })).toBeNull()
+})
+
+test('a month without levels offers no recalculation offline', async () => {
+  const api = createRecapApi({ ...RECAP, terms: { ...RECAP.terms, levels: [] } })
+  await renderApp({ api: api.on('get', '/bonus-levels', { levels: [LEVEL_1] }), path: '/recap' })
+  await screen.findByRole('button', { name: 'Apply yours' })
+  await goOffline(api)
+  expect(screen.queryByRole('button', { name: 'Apply yours' })).toBeNull()
 })

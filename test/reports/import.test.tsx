@@ -3,6 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker'
 import type { Report } from '@/api/reports'
 import { deviceReportPicker } from '@/services/report-picker'
 import { Refusal } from '../../dev/in-memory-api'
+import { PROFILE } from '../recaps/fixtures'
 import { createTestApi, goOffline, pressButton, renderApp } from '../support/render-app'
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
@@ -60,6 +61,10 @@ function createPreviewApi(preview = PREVIEW) {
     .on('get', '/reports/{id}/rows', { items: [], nextCursor: null })
 }
 
+const createPicker = () => ({
+  pickReport: jest.fn(async () => ({ name: 'report.csv', sizeBytes: 1, source: new Blob() })),
+})
+
 describe('the device report picker', () => {
   test('returns a cached copy that FormData can stream, with a type for Android', async () => {
     jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [ASSET] })
@@ -79,8 +84,8 @@ describe('the device report picker', () => {
 
 test('a failed upload can be retried without picking the file again', async () => {
   const api = createPreviewApi().on('post', '/reports', PREVIEW)
-  const pickReport = jest.fn(async () => ({ name: 'report.csv', sizeBytes: 1, source: new Blob() }))
-  await renderApp({ api, path: '/import', services: { reportPicker: { pickReport } } })
+  const reportPicker = createPicker()
+  await renderApp({ api, path: '/import', services: { reportPicker } })
   api.setFault(500, '/reports')
   await pressButton('Choose file')
   await screen.findByText("Couldn't import report.csv")
@@ -90,7 +95,29 @@ test('a failed upload can be retried without picking the file again', async () =
   expect(
     await screen.findByText('Rp 75 per diamond', { includeHiddenElements: true }),
   ).toBeOnTheScreen()
-  expect(pickReport).toHaveBeenCalledTimes(1)
+  expect(reportPicker.pickReport).toHaveBeenCalledTimes(1)
+})
+
+test('changing the file keeps the chosen month', async () => {
+  const api = createPreviewApi().on('post', '/reports', PREVIEW)
+  await renderApp({
+    api,
+    path: '/import?month=2026-06',
+    services: { reportPicker: createPicker() },
+  })
+  await pressButton('Choose file')
+  await pressButton('Change file')
+  await screen.findByRole('button', { name: 'Choose file' })
+  expect(screen.getByText('June 2026', { includeHiddenElements: true })).toBeOnTheScreen()
+})
+
+test('offline, a row cannot be linked to a creator', async () => {
+  const creator = { ...PROFILE, diamonds: null, levelReached: null }
+  const api = createTestApi().on('get', '/creators', { items: [creator], nextCursor: null })
+  await renderApp({ api, path: '/reports/report-1/rows/2' })
+  await screen.findByRole('button', { name: /^Dinda Ayu/ })
+  await goOffline(api)
+  expect(screen.queryByRole('button', { name: /^Dinda Ayu/ })).toBeNull()
 })
 
 test('a changed preview is shown again, and only then confirmed with its new digest', async () => {

@@ -6,12 +6,14 @@ export function Skeleton({ className }: { className: string }) {
   return <View className={`rounded bg-surfaceMuted ${className}`} />
 }
 
-export function RowsSkeleton({ rowCount = 6 }: { rowCount?: number }) {
+type RowsProps = { rowCount?: number; hasAvatar?: boolean }
+
+export function RowsSkeleton({ rowCount = 6, hasAvatar = true }: RowsProps) {
   return (
     <RowGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} className="flex-row items-center gap-3 py-3">
-          <View className="size-10 rounded-full bg-surfaceMuted" />
+        <View key={index} className="min-h-16 flex-row items-center gap-3 py-3">
+          {hasAvatar && <View className="size-10 rounded-full bg-surfaceMuted" />}
           <View className="flex-1 gap-2">
             <Skeleton className="h-3.5 w-3/5" />
             <Skeleton className="h-3 w-2/5" />

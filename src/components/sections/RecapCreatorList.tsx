@@ -31,7 +31,7 @@ export function RecapCreatorList({ recap, sort, onSortChange }: Props) {
         <Pressable
           label={t('creators.search')}
           onPress={() => setSearch('')}
-          className="min-h-12 flex-1 flex-row items-center gap-2 rounded border border-border bg-surface px-3"
+          className="min-h-12 flex-1 flex-row items-center gap-2 rounded border border-borderStrong bg-surface px-3"
         >
           <Icon name="search" color="textSecondary" />
           <Text color="textSecondary" numberOfLines={1} className="shrink">

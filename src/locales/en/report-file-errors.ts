@@ -15,6 +15,8 @@ export const reportFileErrors = {
     'This file has more than {{maxRowCount, integer}} rows, which is the limit.',
   report_too_many_columns:
     "This file has more than {{maxColumnCount, integer}} columns. Remove those you don't need.",
+  report_too_many_cells:
+    'This workbook has more than {{maxCellCount, integer}} cells. Remove other sheets, or save the report as CSV.',
   report_range_too_large:
     'A sheet spans {{range}}, past the limit of {{maxRowCount, integer}} rows and {{maxColumnCount, integer}} columns. Copy the report into a new workbook.',
   report_unpacked_too_large:

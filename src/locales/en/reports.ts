@@ -180,6 +180,7 @@ export const reportsTexts = {
     description: 'See or restore an earlier version',
     version: 'Version {{version}}',
     current: 'In use',
+    netNote: 'Each net is as first calculated. Recap includes later bonus cuts.',
     creatorCount_one: '{{count, integer}} creator',
     creatorCount_other: '{{count, integer}} creators',
     origins: {

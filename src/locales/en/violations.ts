@@ -3,6 +3,7 @@ export const violationsTexts = {
   attach: 'Add a cut',
   categories: { content: 'Content', schedule: 'Schedule', conduct: 'Conduct', other: 'Other' },
   board: {
+    cutMonth: '{{month}} bonus',
     maskingNote: "Names are hidden here. To change a cut, open the creator's month in Recap.",
     empty: {
       all: {

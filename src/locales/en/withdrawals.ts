@@ -16,6 +16,7 @@ export const withdrawalsTexts = {
   },
   net: {
     available: 'Available {{availableNetIdr, rupiah}}',
+    none: 'The creator has nothing to withdraw',
     exceeded: 'More than the {{availableNetIdr, rupiah}} available',
     overpaid: 'Overpaid by {{overpaidIdr, rupiah}}. Later months make up for it.',
   },

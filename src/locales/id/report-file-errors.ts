@@ -18,6 +18,8 @@ export const reportFileErrors: typeof english = {
   report_too_many_rows: 'File ini melebihi batas {{maxRowCount, integer}} baris.',
   report_too_many_columns:
     'File ini melebihi batas {{maxColumnCount, integer}} kolom. Hapus kolom yang tidak diperlukan.',
+  report_too_many_cells:
+    'File ini berisi lebih dari {{maxCellCount, integer}} sel. Hapus sheet lain, atau simpan laporan sebagai CSV.',
   report_range_too_large:
     'Ada sheet dengan rentang {{range}}, melebihi batas {{maxRowCount, integer}} baris dan {{maxColumnCount, integer}} kolom. Salin laporannya ke file baru.',
   report_unpacked_too_large:

@@ -183,6 +183,7 @@ export const reportsTexts: typeof english = {
     description: 'Lihat atau pulihkan versi sebelumnya',
     version: 'Versi {{version}}',
     current: 'Aktif',
+    netNote: 'Nilai bersih sesuai saat dihitung. Potongan bonus sesudahnya ada di Rekap.',
     creatorCount_one: '{{count, integer}} kreator',
     creatorCount_other: '{{count, integer}} kreator',
     origins: {

@@ -5,6 +5,7 @@ export const violationsTexts: typeof english = {
   attach: 'Tambah potongan',
   categories: { content: 'Konten', schedule: 'Jadwal', conduct: 'Perilaku', other: 'Lainnya' },
   board: {
+    cutMonth: 'Bonus {{month}}',
     maskingNote: 'Nama disamarkan di sini. Untuk mengubah potongan, buka bulan kreator di Rekap.',
     empty: {
       all: {

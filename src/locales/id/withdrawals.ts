@@ -18,6 +18,7 @@ export const withdrawalsTexts: typeof english = {
   },
   net: {
     available: 'Tersedia {{availableNetIdr, rupiah}}',
+    none: 'Kreator tidak punya saldo untuk ditarik',
     exceeded: 'Melebihi {{availableNetIdr, rupiah}} yang tersedia',
     overpaid: 'Lebih bayar {{overpaidIdr, rupiah}}. Dipotong dari bulan berikutnya.',
   },

@@ -25,9 +25,12 @@ export function CreatorHeadline({ profile }: Props) {
             {profile.displayName}
           </Text>
           <Text variant="footnote" color="textSecondary" selectable>{`@${profile.handle}`}</Text>
-          <Text variant="footnote" color="textSecondary">
-            {t('creators.profile.joined', { date: formatDate(profile.joinedAt) })}
-          </Text>
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text variant="footnote" color="textSecondary">
+              {t('creators.profile.joined', { date: formatDate(profile.joinedAt) })}
+            </Text>
+            <CreatorStatusBadge status={profile.status} />
+          </View>
           {aliases.length > 0 && (
             <Text variant="footnote" color="textSecondary">
               {t('creators.profile.aliases', {
@@ -36,7 +39,6 @@ export function CreatorHeadline({ profile }: Props) {
             </Text>
           )}
         </View>
-        <CreatorStatusBadge status={profile.status} />
       </View>
       <Card variant="inverse">
         <Text variant="overline" color="inverseTextSecondary" className="mb-1">

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import type { CreatorListItem } from '@/api/creators'
 import { LevelBadge } from '@/components/features/recaps/LevelBadge'
-import { Avatar } from '@/components/primitives/Avatar'
 import { ListRow } from '@/components/primitives/ListRow'
 import { formatInteger } from '@/lib/format'
 import { navigateTo } from '@/navigation/navigate'
 import { CreatorStatusBadge } from './CreatorStatusBadge'
+import { RowAvatar } from './RowAvatar'
 
 type Props = { creator: CreatorListItem }
 
@@ -17,7 +17,7 @@ export function CreatorRow({ creator }: Props) {
     diamonds === null ? t('creators.notInReport') : t('recaps.row.diamonds', { diamonds })
   return (
     <ListRow
-      leading={<Avatar name={displayName} />}
+      leading={<RowAvatar name={displayName} />}
       title={displayName}
       titleAccessory={<LevelBadge level={creator.levelReached} />}
       description={description}

@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions } from 'react-native'
 import type { RecapRow } from '@/api/recaps'
-import { Avatar } from '@/components/primitives/Avatar'
+import { RowAvatar } from '@/components/features/creators/RowAvatar'
 import { ListRow } from '@/components/primitives/ListRow'
 import { formatCompactInteger, formatHours, formatRupiah } from '@/lib/format'
 import { navigateTo } from '@/navigation/navigate'
 import { LevelBadge } from './LevelBadge'
 
-/** Below this width, the avatar would leave too little room for a name beside the amount. */
-const MIN_WIDTH_FOR_AVATAR = 350
-
 type Props = { month: string; row: RecapRow; showsHours: boolean }
 
 export function RecapCreatorRow({ month, row, showsHours }: Props) {
   const { t } = useTranslation()
-  const showsAvatar = useWindowDimensions().width >= MIN_WIDTH_FOR_AVATAR
   const { creatorId, displayName, levelReached: level } = row
   const performance = showsHours
     ? t('recaps.row.hours', { hours: formatHours(row.liveMinutes) })
@@ -24,7 +19,7 @@ export function RecapCreatorRow({ month, row, showsHours }: Props) {
   const levelLabel = level !== null && t('recaps.level', { level })
   return (
     <ListRow
-      leading={showsAvatar && <Avatar name={displayName} />}
+      leading={<RowAvatar name={displayName} />}
       title={displayName}
       titleAccessory={<LevelBadge level={level} />}
       description={performance}

@@ -13,7 +13,7 @@ export function SortSelect<Sort extends RecapSort>({ sorts, value, onChange }: P
   const options = sorts.map((sort) => ({ value: sort, label: getLabel(sort) }))
   return (
     <Select label={t('recaps.sort.label')} options={options} value={value} onChange={onChange}>
-      <View className="min-h-12 flex-row items-center gap-1.5 rounded border border-border bg-surface px-3">
+      <View className="min-h-12 flex-row items-center gap-1.5 rounded border border-borderStrong bg-surface px-3">
         <Icon name={value === 'name' ? 'arrow-up' : 'arrow-down'} size="small" />
         <Text variant="footnoteStrong">{getLabel(value)}</Text>
       </View>

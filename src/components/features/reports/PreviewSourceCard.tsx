@@ -27,6 +27,12 @@ export function PreviewSourceCard({ report }: Props) {
   const mappedHeaders = SHOWN_FIELDS.flatMap(
     (field) => report.headers[report.mapping.columns[field] ?? -1] ?? [],
   )
+
+  function returnToUpload(): void {
+    // Without `merge`, the upload screen would lose its `month` parameter.
+    navigation.dispatch(StackActions.popTo('ImportReport', undefined, { merge: true }))
+  }
+
   return (
     <RowGroup>
       <ListRow
@@ -40,7 +46,7 @@ export function PreviewSourceCard({ report }: Props) {
               accessibilityLabel={t('reports.preview.changeFile')}
               variant="link"
               className="-my-1"
-              onPress={() => navigation.dispatch(StackActions.popTo('ImportReport'))}
+              onPress={returnToUpload}
             />
           )
         }
@@ -55,7 +61,7 @@ export function PreviewSourceCard({ report }: Props) {
         leading={<Avatar icon="columns" />}
         title={t('reports.mapping.title')}
         description={mappedHeaders.join(' · ')}
-        descriptionLineCount={1}
+        descriptionLineCount={3}
         onPress={isEditable ? () => navigateTo('ColumnMapping', { id: report.id }) : undefined}
       />
     </RowGroup>

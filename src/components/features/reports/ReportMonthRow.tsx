@@ -5,13 +5,14 @@ import { ListRow } from '@/components/primitives/ListRow'
 import { Select } from '@/components/primitives/Select'
 import { Spinner } from '@/components/primitives/Spinner'
 import { useOwner } from '@/hooks/account'
-import { formatMonth, shiftMonth } from '@/lib/dates'
+import { formatMonth } from '@/lib/dates'
+import { listRecentMonths } from '@/lib/months'
 
 const MONTH_COUNT = 36
 const AUTOMATIC = 'automatic'
 
 type Props = {
-  /** Undefined leaves the month to the file. */
+  /** If undefined, the server takes the month from the file. */
   month: string | undefined
   description: string
   /** Without it, the month is shown but cannot be changed. */
@@ -42,7 +43,7 @@ export function ReportMonthRow({
   )
   if (!onChange) return row
 
-  const months = Array.from({ length: MONTH_COUNT }, (_, index) => shiftMonth(currentMonth, -index))
+  const months = listRecentMonths(currentMonth, MONTH_COUNT)
   const values = new Set([...(offersAutomatic ? [AUTOMATIC] : []), ...months, selectedValue])
   return (
     <Select

@@ -10,7 +10,7 @@ import { getRowTitle } from './describe-row'
 
 type Props = { reportId: string; row: ReportRow; onClose: () => void }
 
-function getSituation({ isLinked, problem }: ReportRow) {
+function getMatchState({ isLinked, problem }: ReportRow) {
   if (isLinked) return 'linked'
   if (problem?.code === 'unknown_creator') return 'unknown'
   return problem?.code === 'id_conflict' ? 'conflict' : 'unnamed'
@@ -23,7 +23,7 @@ export function ResolveRowSheet({ reportId, row, onClose }: Props) {
   const addCreator = useAddCreators(reportId, options)
   const link = useLinkRow(reportId, rowNumber, options)
   const errorMessage = addCreator.errorMessage ?? link.errorMessage
-  const situation = getSituation(row)
+  const matchState = getMatchState(row)
 
   function openCreatorList(): void {
     onClose()
@@ -39,7 +39,7 @@ export function ResolveRowSheet({ reportId, row, onClose }: Props) {
       footer={
         <>
           {errorMessage ? <Notice tone="accent" message={errorMessage} /> : null}
-          {situation === 'unknown' && (
+          {matchState === 'unknown' && (
             <WriteButton
               label={t('reports.resolve.add')}
               icon="user-plus"
@@ -55,7 +55,7 @@ export function ResolveRowSheet({ reportId, row, onClose }: Props) {
             size="large"
             onPress={openCreatorList}
           />
-          {situation === 'linked' && (
+          {matchState === 'linked' && (
             <WriteButton
               label={t('reports.resolve.unlink')}
               size="large"
@@ -67,7 +67,7 @@ export function ResolveRowSheet({ reportId, row, onClose }: Props) {
       }
     >
       <Text color="textSecondary">
-        {t(`reports.resolve.${situation}`, { handle: row.creator?.handle })}
+        {t(`reports.resolve.${matchState}`, { handle: row.creator?.handle })}
       </Text>
     </Sheet>
   )

@@ -6,7 +6,7 @@ import { Avatar } from '@/components/primitives/Avatar'
 import { Badge } from '@/components/primitives/Badge'
 import type { IconName } from '@/components/primitives/Icon'
 import { Text } from '@/components/primitives/Text'
-import { formatDate } from '@/lib/dates'
+import { formatDate, formatMonth } from '@/lib/dates'
 import { formatRupiah } from '@/lib/format'
 
 const CATEGORY_ICONS: Record<ViolationCategory, IconName> = {
@@ -25,11 +25,12 @@ export function ViolationRow({ violation, action }: Props) {
   const category = t(`violations.categories.${violation.category}`)
   const date = formatDate(violation.createdAt)
   const isMasked = 'maskedHandle' in violation
+  const isCutInEffect = deductionIdr > 0 && !reversedAt
   return (
     <View className="flex-row gap-3 py-3">
       <Avatar
         icon={CATEGORY_ICONS[violation.category]}
-        tone={deductionIdr > 0 && !reversedAt ? 'accent' : 'neutral'}
+        tone={isCutInEffect ? 'accent' : 'neutral'}
       />
       <View className="flex-1">
         <View accessible>
@@ -50,6 +51,11 @@ export function ViolationRow({ violation, action }: Props) {
               {isMasked ? `${category} · ${date}` : date}
             </Text>
             {reversedAt ? <Badge label={t('violations.reversal.badge')} tone="success" /> : null}
+            {isMasked && isCutInEffect && (
+              <Text variant="footnote" color="textSecondary">
+                {t('violations.board.cutMonth', { month: formatMonth(violation.month, 'short') })}
+              </Text>
+            )}
           </View>
           <Text className="mt-1">{violation.note}</Text>
         </View>

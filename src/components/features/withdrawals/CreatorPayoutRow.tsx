@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import type { CreatorPayout } from '@/api/withdrawals'
-import { Avatar } from '@/components/primitives/Avatar'
+import { RowAvatar } from '@/components/features/creators/RowAvatar'
 import { ListRow } from '@/components/primitives/ListRow'
 import { formatRupiah } from '@/lib/format'
 import { navigateTo } from '@/navigation/navigate'
@@ -12,7 +12,7 @@ export function CreatorPayoutRow({ month, payout }: Props) {
   const { creatorId, displayName, bonusIdr, payoutIdr } = payout
   return (
     <ListRow
-      leading={<Avatar name={displayName} />}
+      leading={<RowAvatar name={displayName} />}
       title={displayName}
       description={payout.bankLabel ?? `@${payout.handle}`}
       value={formatRupiah(payoutIdr)}

@@ -51,7 +51,7 @@ export function CreatorWithdrawals({ creatorId, excludedId }: Props) {
           ) : undefined
         }
       />
-      <QueryContent query={recent} skeleton={<RowsSkeleton rowCount={2} />}>
+      <QueryContent query={recent} skeleton={<RowsSkeleton rowCount={2} hasAvatar={false} />}>
         {renderRows}
       </QueryContent>
     </>

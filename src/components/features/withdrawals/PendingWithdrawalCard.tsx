@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { WithdrawalWithNet } from '@/api/withdrawals'
-import { Avatar } from '@/components/primitives/Avatar'
+import { RowAvatar } from '@/components/features/creators/RowAvatar'
 import { Card } from '@/components/primitives/Card'
 import { CheckMark } from '@/components/primitives/CheckMark'
 import { Pressable } from '@/components/primitives/Pressable'
@@ -42,7 +42,7 @@ export function PendingWithdrawalCard({ withdrawal, onPress, selection, actions 
               <CheckMark isChecked={selection.isSelected} />
             </View>
           ) : (
-            <Avatar name={withdrawal.displayName} />
+            <RowAvatar name={withdrawal.displayName} />
           )}
           <View className="flex-1">
             <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import type { Withdrawal } from '@/api/withdrawals'
-import { Avatar } from '@/components/primitives/Avatar'
+import { RowAvatar } from '@/components/features/creators/RowAvatar'
 import { ListRow } from '@/components/primitives/ListRow'
 import { formatDateTime } from '@/lib/dates'
 import { formatRupiah } from '@/lib/format'
@@ -22,14 +22,14 @@ export function WithdrawalRow({ withdrawal, titleBy }: Props) {
   const amount = formatRupiah(withdrawal.amountIdr)
   return (
     <ListRow
-      leading={titleBy === 'creator' && <Avatar name={displayName} />}
+      leading={titleBy === 'creator' && <RowAvatar name={displayName} />}
       title={title}
       description={description}
       value={amount}
       trailing={<WithdrawalStatusBadge status={status} />}
-      accessibilityLabel={[title, amount, t(`withdrawals.status.${status}`), description].join(
-        ', ',
-      )}
+      accessibilityLabel={[title, amount, t(`withdrawals.status.${status}`), description]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigateTo('WithdrawalDetail', { id })}
     />
   )

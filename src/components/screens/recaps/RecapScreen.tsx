@@ -15,11 +15,9 @@ import { useRefreshControl } from '@/components/sections/useRefreshControl'
 import { useOwner } from '@/hooks/account'
 import { useRecaps } from '@/hooks/recaps'
 import { shiftMonth } from '@/lib/dates'
+import { parseMonthParam } from '@/lib/months'
 import { navigateTo } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
-
-/** A deep link can hold any text in place of the month. */
-const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/
 
 export function RecapScreen({ route, navigation }: ScreenProps<'Recap'>) {
   const { t } = useTranslation()
@@ -28,7 +26,7 @@ export function RecapScreen({ route, navigation }: ScreenProps<'Recap'>) {
   const [sort, setSort] = useState<RecapSort>('net')
   const recaps = useRecaps()
 
-  const requestedMonth = route.params?.month?.match(MONTH_PATTERN)?.[0]
+  const requestedMonth = parseMonthParam(route.params?.month)
   const month = requestedMonth ?? recaps.data?.displayedMonth ?? shiftMonth(currentMonth, -1)
   const findRecap = (month: string): Recap | undefined =>
     recaps.data?.items.find((item) => item.month === month)

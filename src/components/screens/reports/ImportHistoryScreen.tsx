@@ -1,10 +1,14 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { reportsApi, type ReportVersion } from '@/api/reports'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { VersionRow } from '@/components/features/reports/VersionRow'
 import { VersionSheet } from '@/components/features/reports/VersionSheet'
 import { EmptyState } from '@/components/primitives/EmptyState'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
+import { Spinner } from '@/components/primitives/Spinner'
+import { Text } from '@/components/primitives/Text'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useReportVersions } from '@/hooks/reports'
@@ -28,7 +32,17 @@ export function ImportHistoryScreen() {
   }
 
   return (
-    <ScreenFrame title={t('reports.history.title')} query={versions}>
+    <ScreenFrame
+      title={t('reports.history.title')}
+      query={versions}
+      actions={
+        download.isPending && (
+          <View className="px-2.5">
+            <Spinner />
+          </View>
+        )
+      }
+    >
       <PagedList
         query={versions}
         getKey={(version) => version.id}
@@ -36,6 +50,14 @@ export function ImportHistoryScreen() {
         renderItem={(version) => (
           <VersionRow version={version} onPress={() => setSelectedVersion(version)} />
         )}
+        header={
+          Boolean(versions.data?.length) && (
+            <Text variant="footnote" color="textSecondary">
+              {t('reports.history.netNote')}
+            </Text>
+          )
+        }
+        skeleton={<RowsSkeleton hasAvatar={false} />}
         empty={
           <EmptyState
             icon="clock"

@@ -13,6 +13,7 @@ import { Spinner } from '@/components/primitives/Spinner'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useReportUpload } from '@/hooks/useReportUpload'
 import { useShareDownload } from '@/hooks/useShareDownload'
+import { parseMonthParam } from '@/lib/months'
 import { navigateTo } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
 
@@ -20,7 +21,7 @@ export function ImportReportScreen({ route, navigation }: ScreenProps<'ImportRep
   const { t } = useTranslation()
   const upload = useReportUpload()
   const download = useShareDownload()
-  const month = route.params?.month?.match(/^20\d\d-(0[1-9]|1[0-2])$/)?.[0]
+  const month = parseMonthParam(route.params?.month)
   const setMonth = (month: string | undefined): void => navigation.setParams({ month })
 
   function shareTemplate(): void {

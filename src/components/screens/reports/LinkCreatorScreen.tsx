@@ -14,11 +14,13 @@ import { useCreators } from '@/hooks/creators'
 import { useLinkRow } from '@/hooks/reports'
 import { closeForm } from '@/navigation/navigate'
 import type { ScreenProps } from '@/navigation/types'
+import { useIsOffline } from '@/stores/connectivity'
 
 export function LinkCreatorScreen({ route }: ScreenProps<'LinkCreator'>) {
   const { t } = useTranslation()
   const { id, rowNumber, handle } = route.params
   const [search, setSearch] = useState('')
+  const isOffline = useIsOffline()
   const creators = useCreators({ search, sort: 'name' })
   const link = useLinkRow(id, Number(rowNumber), { onSuccess: closeForm })
   return (
@@ -32,9 +34,13 @@ export function LinkCreatorScreen({ route }: ScreenProps<'LinkCreator'>) {
             title={creator.displayName}
             description={`@${creator.handle}`}
             trailing={
-              link.isPending && link.input === creator.id ? <Spinner /> : <Icon name="link" />
+              link.isPending && link.input === creator.id ? (
+                <Spinner />
+              ) : (
+                !isOffline && <Icon name="link" />
+              )
             }
-            onPress={() => link.submit(creator.id)}
+            onPress={isOffline ? undefined : () => link.submit(creator.id)}
           />
         )}
         header={

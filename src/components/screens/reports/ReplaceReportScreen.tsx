@@ -3,12 +3,15 @@ import { WriteButton } from '@/components/features/common/WriteButton'
 import { getChangeSection, NetChangeRow } from '@/components/features/reports/NetChangeRow'
 import { ReplacementSummary } from '@/components/features/reports/ReplacementSummary'
 import { EmptyState } from '@/components/primitives/EmptyState'
+import { CardSkeleton, RowsSkeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useConfirmReport, useNetChanges, useUpdatePreview } from '@/hooks/reports'
 import type { ScreenProps } from '@/navigation/types'
 import { ReportLoader, type LoadedReport } from './ReportLoader'
+
+const CHANGES_SKELETON = <RowsSkeleton rowCount={4} hasAvatar={false} />
 
 function ReplaceReport({ report, query }: LoadedReport) {
   const { t } = useTranslation()
@@ -48,6 +51,7 @@ function ReplaceReport({ report, query }: LoadedReport) {
             />
           )
         }
+        skeleton={CHANGES_SKELETON}
         empty={
           <EmptyState
             icon="check"
@@ -64,7 +68,16 @@ function ReplaceReport({ report, query }: LoadedReport) {
 export function ReplaceReportScreen({ route }: ScreenProps<'ReplaceReport'>) {
   const { t } = useTranslation()
   return (
-    <ReportLoader id={route.params.id} title={t('reports.replace.title')}>
+    <ReportLoader
+      id={route.params.id}
+      title={t('reports.replace.title')}
+      skeleton={
+        <>
+          <CardSkeleton lineCount={4} />
+          {CHANGES_SKELETON}
+        </>
+      }
+    >
       {(loaded) => <ReplaceReport {...loaded} />}
     </ReportLoader>
   )

@@ -8,6 +8,7 @@ import { PreviewTableHead, PreviewTableRow } from '@/components/features/reports
 import { ResolveRowSheet } from '@/components/features/reports/ResolveRowSheet'
 import { ChipGroup } from '@/components/primitives/ChipGroup'
 import { EmptyState } from '@/components/primitives/EmptyState'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useReportRows } from '@/hooks/reports'
@@ -16,6 +17,7 @@ import { ColumnMappingForm } from './ColumnMappingForm'
 import { ReportLoader, type LoadedReport } from './ReportLoader'
 
 const FILTERS: RowFilter[] = ['all', 'ready', 'problems']
+const TABLE_SKELETON = <RowsSkeleton hasAvatar={false} />
 
 function ReportPreview({ report, query }: LoadedReport) {
   const { t } = useTranslation()
@@ -63,6 +65,7 @@ function ReportPreview({ report, query }: LoadedReport) {
             />
           </>
         }
+        skeleton={TABLE_SKELETON}
         empty={
           <EmptyState
             icon={filter === 'problems' ? 'check' : 'users'}
@@ -86,7 +89,16 @@ function ReportPreview({ report, query }: LoadedReport) {
 export function ReportPreviewScreen({ route }: ScreenProps<'ReportPreview'>) {
   const { t } = useTranslation()
   return (
-    <ReportLoader id={route.params.id} title={t('common.importReport')}>
+    <ReportLoader
+      id={route.params.id}
+      title={t('common.importReport')}
+      skeleton={
+        <>
+          <RowsSkeleton rowCount={3} />
+          {TABLE_SKELETON}
+        </>
+      }
+    >
       {(loaded) =>
         loaded.report.blocker === 'columns_missing' ? (
           <ColumnMappingForm report={loaded.report} />

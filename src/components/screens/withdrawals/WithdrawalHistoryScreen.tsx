@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { WithdrawalRow } from '@/components/features/withdrawals/WithdrawalRow'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { SectionLabel } from '@/components/primitives/SectionLabel'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useWithdrawalHistory } from '@/hooks/withdrawals'
@@ -18,6 +19,7 @@ export function WithdrawalHistoryScreen({ route }: ScreenProps<'WithdrawalHistor
         header={displayName ? <SectionLabel label={displayName} /> : null}
         getKey={({ id }) => id}
         renderItem={(withdrawal) => <WithdrawalRow withdrawal={withdrawal} titleBy="date" />}
+        skeleton={<RowsSkeleton hasAvatar={false} />}
         empty={
           <EmptyState
             icon="arrow-up-right"
