@@ -53,7 +53,7 @@ test('20 concurrent approvals on quota 1 approve one', async () => {
   const requests = []
   for (const submissionId of await createSubmissions(server, agency, id, 20)) {
     const body = { submissionIds: [submissionId] }
-    const headers = await agency.authorise('post', '/submissions/approve', body)
+    const headers = await agency.authoriseRequest('post', '/submissions/approve', body)
     requests.push(agency.post('/submissions/approve', body).set(headers))
   }
   const codes = (await Promise.all(requests)).map(({ body }) => body.code ?? 'ok')

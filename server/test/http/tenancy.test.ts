@@ -76,7 +76,8 @@ test.each(routesWithId)(
       .replace('{id}', rows[0].id)
       .replace('{month}', '2026-12')
       .replace('{rowNumber}', '2')
-    const headers = guard === 'pin' ? await otherAgency.authorise(method, filledPath, body) : {}
+    const headers =
+      guard === 'pin' ? await otherAgency.authoriseRequest(method, filledPath, body) : {}
     const response = await otherAgency[method](filledPath, body).set(headers)
     expect(response.status).toBe(404)
   },

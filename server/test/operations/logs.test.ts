@@ -12,7 +12,7 @@ const server = useTestServer({
 
 test('requests are logged without any password, PIN or token', async () => {
   const agency = await createTestAgency(server)
-  const headers = await agency.authorise('put', '/bonus-levels', { levels: [] })
+  const headers = await agency.authoriseRequest('put', '/bonus-levels', { levels: [] })
   await agency.put('/bonus-levels', { levels: [] }).set(headers)
   await agency.post('/pin/verify').type('json').send(`{"pin":"${PIN}"`)
   const log = lines.join('')

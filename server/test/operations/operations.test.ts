@@ -22,7 +22,7 @@ test('metrics label a request by its route pattern', async () => {
 
 test('an expired PIN token is removed while its session stays', async () => {
   const agency = await createTestAgency(server)
-  await agency.authorise('put', '/bonus-levels')
+  await agency.authoriseRequest('put', '/bonus-levels')
   server.clock.advance(120_000)
   await deleteExpiredCredentialsJob.run(server.context)
   expect(await server.context.db.$count(pinTokens)).toBe(0)

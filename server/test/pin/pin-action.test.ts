@@ -12,7 +12,7 @@ let headers
 
 beforeEach(async () => {
   agency = await createTestAgency(server)
-  headers = await agency.authorise('put', PATH, BODY)
+  headers = await agency.authoriseRequest('put', PATH, BODY)
 })
 
 async function countSaves() {
@@ -56,7 +56,7 @@ test('a token is refused with another body', async () => {
 })
 
 test('a token is refused with another path', async () => {
-  const otherHeaders = await agency.authorise('put', '/another-path', BODY)
+  const otherHeaders = await agency.authoriseRequest('put', '/another-path', BODY)
   expect((await agency.put(PATH, BODY).set(otherHeaders)).body.code).toBe('pin_required')
 })
 

@@ -18,7 +18,7 @@ export type PayoutAgency = TestAgency & {
   creator: Creator
   otherCreator: Creator
   requestWithdrawal: (amountIdr: number, creator?: Creator) => Promise<string>
-  approve: (withdrawalId: string) => Promise<Response>
+  approveWithdrawal: (withdrawalId: string) => Promise<Response>
   reportTransfer: (withdrawalId: string, status: 'paid' | 'failed') => Promise<Response>
   createCutBody: (deductionIdr: number, month?: string) => object
   cutBonus: (deductionIdr: number, month?: string) => Promise<Response>
@@ -61,7 +61,7 @@ export async function createPayoutAgency(
         .expect(200)
       return id
     },
-    approve: (id) => agency.sendWithPin('post', `/withdrawals/${id}/approve`),
+    approveWithdrawal: (id) => agency.sendWithPin('post', `/withdrawals/${id}/approve`),
     reportTransfer: (id, status) =>
       server.platform.put(`/platform/withdrawals/${id}/result`, { status }),
     cutBonus: (deductionIdr, month) =>

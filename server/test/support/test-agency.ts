@@ -45,7 +45,7 @@ export type TestAgency = Client & {
   email: string
   token: string
   /** Verifies the PIN and returns the headers that authorise this one request. */
-  authorise: (method: Method, path: string, body?: object) => Promise<PinHeaders>
+  authoriseRequest: (method: Method, path: string, body?: object) => Promise<PinHeaders>
   sendWithPin: (method: Method, path: string, body?: object) => Promise<Response>
   createCreator: (fields?: Partial<Creator>) => Promise<Creator>
   /** Stores a calculated month without a report file. Figures that are left out are 0. */
@@ -96,14 +96,14 @@ export async function createTestAgency(
     ownerId,
     email,
     token,
-    async authorise(method, path, body = {}) {
+    async authoriseRequest(method, path, body = {}) {
       const response = await client
         .post('/pin/verify', { pin: PIN, request: { method, path, body } })
         .expect(200)
       return { 'X-Pin-Token': response.body.pinToken, 'Idempotency-Key': randomUUID() }
     },
     async sendWithPin(method, path, body = {}) {
-      const headers = await agency.authorise(method, path, body)
+      const headers = await agency.authoriseRequest(method, path, body)
       return client[method](path, body).set(headers)
     },
     async createCreator(fields) {

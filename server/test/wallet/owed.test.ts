@@ -16,9 +16,9 @@ const server = useTestServer()
 
 const readOwedAmount = async (agency: PayoutAgency) => (await agency.get('/wallet')).body.owedIdr
 
-async function approveWithdrawal(agency: PayoutAgency, amountIdr: number): Promise<string> {
+async function createApprovedWithdrawal(agency: PayoutAgency, amountIdr: number): Promise<string> {
   const id = await agency.requestWithdrawal(amountIdr)
-  await agency.approve(id)
+  await agency.approveWithdrawal(id)
   return id
 }
 
@@ -32,7 +32,7 @@ function seedFigures(agency: PayoutAgency, diamonds: number): Promise<void> {
 
 it('is not lowered by an overpaid creator, nor raised in full by their failed transfer', async () => {
   const agency = await createPayoutAgency(server)
-  const id = await approveWithdrawal(agency, 900_000)
+  const id = await createApprovedWithdrawal(agency, 900_000)
   await seedFigures(agency, 1000)
   expect(await readOwedAmount(agency)).toBe(NET_IDR)
   await agency.reportTransfer(id, 'failed')
@@ -62,7 +62,7 @@ it('includes an approval that commits during concurrent calculations', async () 
 
 it('equals the sum of the positive available nets after every operation', async () => {
   const operations: Record<string, (agency: PayoutAgency, ids: string[]) => Promise<unknown>> = {
-    approve: async (agency, ids) => ids.push(await approveWithdrawal(agency, 450_000)),
+    approve: async (agency, ids) => ids.push(await createApprovedWithdrawal(agency, 450_000)),
     failTransfer: async (agency, ids) => ids[0] && agency.reportTransfer(ids.shift()!, 'failed'),
     cutBonus: (agency) => agency.cutBonus(90_000),
     async payBonuses(agency) {

@@ -53,7 +53,7 @@ describe('starting a top-up', () => {
 
   it('creates one top-up for concurrent and later retries', async () => {
     const agency = await createTestAgency(server)
-    const headers = await agency.authorise('post', '/wallet/topup', BODY)
+    const headers = await agency.authoriseRequest('post', '/wallet/topup', BODY)
     const sendRequest = () => agency.post('/wallet/topup', BODY).set(headers).expect(200)
     const responses = [
       ...(await Promise.all(Array.from({ length: 8 }, sendRequest))),

@@ -92,7 +92,7 @@ test("a pending request caps the payout at the month's unpaid net", async () => 
   const id = await agency.requestWithdrawal(NET_IDR - 30_000)
   expect(await getCreatorPayout()).toBe(30_000)
   await payBonuses(BONUS_IDR + 30_000)
-  expect((await agency.approve(id)).status).toBe(200)
+  expect((await agency.approveWithdrawal(id)).status).toBe(200)
 })
 
 test('a rejected request caps nothing', async () => {
@@ -103,7 +103,7 @@ test('a rejected request caps nothing', async () => {
 
 test("a creator's own requests settle the oldest month first", async () => {
   await seedCreatorMonth('2026-11')
-  await agency.approve(await agency.requestWithdrawal(NET_IDR))
+  await agency.approveWithdrawal(await agency.requestWithdrawal(NET_IDR))
   expect([await getCreatorPayout('2026-11'), await getCreatorPayout()]).toEqual([0, BONUS_IDR])
 })
 
@@ -111,7 +111,7 @@ test('an overpaid later month lowers the payout of an earlier one', async () => 
   await seedCreatorMonth('2026-11')
   await payBonuses(TOTAL_IDR)
   await agency.seedRecap(MONTH, [])
-  await agency.approve(await agency.requestWithdrawal(NET_IDR - BONUS_IDR - 10_000))
+  await agency.approveWithdrawal(await agency.requestWithdrawal(NET_IDR - BONUS_IDR - 10_000))
   expect(await getCreatorPayout('2026-11')).toBe(10_000)
 })
 

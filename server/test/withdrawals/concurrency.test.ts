@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 /** Verifies the PIN now, so that only the write itself takes part in the race. */
 async function preparePinAction(path: string, body: object = {}): Promise<Operation> {
-  const headers = await agency.authorise('post', path, body)
+  const headers = await agency.authoriseRequest('post', path, body)
   return () => agency.post(path, body).set(headers)
 }
 
@@ -190,7 +190,7 @@ test('a bonus payment that races behind a cut is refused', async () => {
 
 test('of concurrent paid and failed results, only the first applies', async () => {
   const id = await agency.requestWithdrawal(100_000)
-  await agency.approve(id)
+  await agency.approveWithdrawal(id)
   const responses = await runContended(server, agency.id, [
     () => agency.reportTransfer(id, 'failed'),
     () => agency.reportTransfer(id, 'paid'),

@@ -25,7 +25,7 @@ const listIds = async (status) =>
   (await agency.get(`/withdrawals?status=${status}`)).body.items.map((item) => item.id)
 
 test('an approval debits the balance and the available net', async () => {
-  await agency.approve(await agency.requestWithdrawal(NET_IDR))
+  await agency.approveWithdrawal(await agency.requestWithdrawal(NET_IDR))
   expect([await agency.getBalance(), await agency.getAvailableNet()]).toEqual([
     BALANCE_IDR - NET_IDR,
     0,
@@ -34,9 +34,9 @@ test('an approval debits the balance and the available net', async () => {
 
 test('approving twice returns the first result and sends one webhook', async () => {
   const id = await agency.requestWithdrawal(100_000)
-  const firstResponse = await agency.approve(id)
+  const firstResponse = await agency.approveWithdrawal(id)
   server.clock.advance(60_000)
-  expect((await agency.approve(id)).body).toEqual(firstResponse.body)
+  expect((await agency.approveWithdrawal(id)).body).toEqual(firstResponse.body)
   await server.runJobs()
   expect(server.simulator.webhooks.filter(({ data }) => data.id === id)).toMatchObject([
     {
@@ -52,15 +52,19 @@ test('approving twice returns the first result and sends one webhook', async () 
 })
 
 test('one rupiah above the available net is refused', async () => {
-  expect(await agency.approve(await agency.requestWithdrawal(NET_IDR + 1))).toMatchObject({
-    status: 409,
-    body: { code: 'exceeds_available_net', availableNetIdr: NET_IDR },
-  })
+  expect(await agency.approveWithdrawal(await agency.requestWithdrawal(NET_IDR + 1))).toMatchObject(
+    {
+      status: 409,
+      body: { code: 'exceeds_available_net', availableNetIdr: NET_IDR },
+    },
+  )
 })
 
 test('an amount above the balance is refused with the shortfall', async () => {
   agency = await createPayoutAgency(server, 99_999)
-  expect((await agency.approve(await agency.requestWithdrawal(100_000))).body).toMatchObject({
+  expect(
+    (await agency.approveWithdrawal(await agency.requestWithdrawal(100_000))).body,
+  ).toMatchObject({
     code: 'insufficient_balance',
     shortfallIdr: 1,
   })
@@ -70,14 +74,14 @@ test.each([{ isProvisional: true }, { isPaidExternally: true }])(
   'a month with %o is not withdrawable',
   async (options) => {
     await agency.seedRecap(MONTH, [{ creatorId: agency.creator.id, ...LEVEL_1_FIGURES }], options)
-    expect((await agency.approve(await agency.requestWithdrawal(1))).body.code).toBe(
+    expect((await agency.approveWithdrawal(await agency.requestWithdrawal(1))).body.code).toBe(
       'exceeds_available_net',
     )
   },
 )
 
 test('a later month offsets an overpayment', async () => {
-  await agency.approve(await agency.requestWithdrawal(NET_IDR))
+  await agency.approveWithdrawal(await agency.requestWithdrawal(NET_IDR))
   await agency.cutBonus(50_000)
   expect(await agency.getAvailableNet()).toBe(-50_000)
   await agency.seedRecap('2027-01', [{ creatorId: agency.creator.id, ...LEVEL_1_FIGURES }])
@@ -87,7 +91,7 @@ test('a later month offsets an overpayment', async () => {
 test('a rejected withdrawal cannot be approved', async () => {
   const id = await agency.requestWithdrawal(100_000)
   await rejectWithdrawal(id)
-  expect(await agency.approve(id)).toMatchObject({
+  expect(await agency.approveWithdrawal(id)).toMatchObject({
     status: 409,
     body: { code: 'withdrawal_rejected' },
   })
@@ -95,7 +99,7 @@ test('a rejected withdrawal cannot be approved', async () => {
 
 test('an approved withdrawal cannot be rejected', async () => {
   const id = await agency.requestWithdrawal(100_000)
-  await agency.approve(id)
+  await agency.approveWithdrawal(id)
   expect(await rejectWithdrawal(id)).toMatchObject({
     status: 409,
     body: { code: 'withdrawal_approved' },
@@ -143,7 +147,7 @@ test('a batch is decided oldest first, with a result for each withdrawal', async
 
 test('a batch debits neither a repeated id nor an approved withdrawal again', async () => {
   const ids = [await agency.requestWithdrawal(100_000), await agency.requestWithdrawal(200_000)]
-  await agency.approve(ids[0]!)
+  await agency.approveWithdrawal(ids[0]!)
   expect((await approveBatch([...ids, ...ids])).body.debitedIdr).toBe(200_000)
 })
 
@@ -152,7 +156,7 @@ test('the tabs list pending oldest first, and paid and failed under approved', a
   for (let index = 0; index < 6; index++) ids.push(await agency.requestWithdrawal(10_000))
   for (const id of ids.slice(0, 3)) {
     server.clock.advance(1000)
-    await agency.approve(id)
+    await agency.approveWithdrawal(id)
   }
   await agency.reportTransfer(ids[0]!, 'paid')
   await agency.reportTransfer(ids[1]!, 'failed')
@@ -163,7 +167,7 @@ test('the tabs list pending oldest first, and paid and failed under approved', a
 })
 
 test('the summary counts only pending withdrawals', async () => {
-  await agency.approve(await agency.requestWithdrawal(10_000))
+  await agency.approveWithdrawal(await agency.requestWithdrawal(10_000))
   await agency.requestWithdrawal(20_000)
   await agency
     .get('/withdrawals/summary')
@@ -186,7 +190,7 @@ test("another agency's withdrawal is 404 on every route", async () => {
   const responses = [
     await agency.get(`/withdrawals/${id}`),
     await agency.get(`/creators/${otherAgency.creator.id}/withdrawals`),
-    await agency.approve(id),
+    await agency.approveWithdrawal(id),
     await approveBatch([await agency.requestWithdrawal(1), id]),
     await rejectWithdrawal(id),
   ]

@@ -28,7 +28,7 @@ const putRequest = (id, fields = {}) =>
 
 async function createApprovedWithdrawal(): Promise<string> {
   const id = await agency.requestWithdrawal(100_000)
-  await agency.approve(id)
+  await agency.approveWithdrawal(id)
   return id
 }
 
@@ -84,7 +84,7 @@ test('a failed transfer returns the money once, however often it is reported', a
 test('approving a failed withdrawal debits nothing', async () => {
   const id = await createApprovedWithdrawal()
   await agency.reportTransfer(id, 'failed')
-  await agency.approve(id)
+  await agency.approveWithdrawal(id)
   expect(await agency.getBalance()).toBe(BALANCE_IDR)
 })
 
