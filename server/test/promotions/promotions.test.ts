@@ -1,8 +1,11 @@
 import { eq } from 'drizzle-orm'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, onTestFinished } from 'vitest'
+import { runInTransaction } from '../../src/context.js'
 import { notifications } from '../../src/modules/notifications/tables.js'
+import { getPrices, savePrices } from '../../src/modules/pricing/service.js'
 import { deleteUnusedImagesJob } from '../../src/modules/promotions/images.js'
 import { advancePromotionsJob } from '../../src/modules/promotions/schedule.js'
+import { lockWallet } from '../../src/modules/wallet/ledger.js'
 import { runContended } from '../support/lock-contention.js'
 import { createTestAgency, type TestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
@@ -39,7 +42,7 @@ describe('submitting', () => {
       .expect(200, { days: 7, dayPriceIdr: 100_000, costIdr: 700_000, shortfallIdr: 200_000 })
   })
 
-  it('charges the cost and tells the platform', async () => {
+  it('charges the cost and sends promotion.submitted', async () => {
     const { agency, id } = await submitPromotion()
     expect(await readBalance(agency)).toBe(300_000)
     await server.runJobs()
@@ -62,9 +65,35 @@ describe('submitting', () => {
     expect(await readBalance(agency)).toBe(1_000_000)
   })
 
+  it('charges one of two concurrent promotions when the balance covers one', async () => {
+    const agency = await createTestAgency(server, { balanceIdr: 1_000_000 })
+    const body = await createPromotionBody(agency)
+    const sendPromotion = () => agency.sendWithPin('post', '/promotions', body)
+    const responses = await runContended(server, agency.id, [sendPromotion, sendPromotion])
+    expect(responses.map(({ body }) => body.code)).toEqual([undefined, 'insufficient_balance'])
+    expect((await agency.get('/promotions')).body.items).toHaveLength(1)
+  })
+
+  it('refuses a price that changed while it waited for the wallet lock', async () => {
+    const agency = await createTestAgency(server, { balanceIdr: 1_000_000 })
+    const body = await createPromotionBody(agency)
+    const prices = await getPrices(server.context)
+    onTestFinished(() => savePrices(server.context, prices))
+    const raisePriceUnderLock = () =>
+      runInTransaction(server.context, async (context) => {
+        await lockWallet(context, agency.id)
+        await savePrices(context, { ...prices, promotionDayPriceIdr: 110_000n })
+      })
+    const [, refusal] = await runContended<unknown>(server, agency.id, [
+      raisePriceUnderLock,
+      async () => (await agency.sendWithPin('post', '/promotions', body)).body,
+    ])
+    expect(refusal).toMatchObject({ code: 'promotion_price_changed', costIdr: 770_000 })
+  })
+
   it("treats another agency's promotion and image as missing", async () => {
     const { agency, id } = await submitPromotion()
-    const body = (await createPromotionBody(agency)) as { imageId: string }
+    const body = await createPromotionBody(agency)
     const otherAgency = await createTestAgency(server, { balanceIdr: 1_000_000 })
     await otherAgency.get(`/promotions/${id}`).expect(404)
     await otherAgency.post(`/promotions/${id}/cancel`, {}).expect(404)
@@ -94,6 +123,19 @@ describe('the review', () => {
     expect(responses.map((response) => response.status)).toEqual([200, 409])
     expect((await readPromotion(agency, id)).status).toBe('cancelled')
     expect(await readBalance(agency)).toBe(1_000_000)
+  })
+
+  it('refunds a repeated cancellation once and sends one promotion.cancelled', async () => {
+    const { agency, id } = await submitPromotion()
+    await agency.post(`/promotions/${id}/cancel`, {}).expect(200)
+    await agency.post(`/promotions/${id}/cancel`, {}).expect(200)
+    await server.runJobs()
+    expect(await readBalance(agency)).toBe(1_000_000)
+    expect(
+      server.simulator.webhooks.filter(
+        ({ type, data }) => type === 'promotion.cancelled' && data.id === id,
+      ),
+    ).toHaveLength(1)
   })
 
   it('refuses a cancellation or rejection after approval', async () => {
@@ -142,9 +184,13 @@ describe('a live promotion', () => {
     expect(text).not.toMatch(/<b>|<i>/)
   })
 
+  it('answers an invalid cursor of the web page with the 404 page', async () => {
+    await server.anonymous.get('/banners?cursor=abc').expect(404, /This page does not exist/)
+  })
+
   it('keeps its image, loadable cross-origin, when unused ones are deleted', async () => {
     const { agency, response } = await submitPromotion()
-    const { imageId } = (await createPromotionBody(agency)) as { imageId: string }
+    const { imageId } = await createPromotionBody(agency)
     server.clock.advance(8 * DAY_MS)
     await deleteUnusedImagesJob.run(server.context)
     await server.anonymous.get(`/banner-images/${imageId}`).expect(404)

@@ -11,10 +11,7 @@ export function uploadImage(agency: TestAgency, content: Buffer): Test {
 }
 
 /** Uploads an image and returns the body of a promotion of 7 days that uses it. */
-export async function createPromotionBody(
-  agency: TestAgency,
-  fields: object = {},
-): Promise<object> {
+export async function createPromotionBody(agency: TestAgency, fields: object = {}) {
   const { body: image } = await uploadImage(
     agency,
     await createImage(1200, 400).jpeg().toBuffer(),
@@ -24,7 +21,7 @@ export async function createPromotionBody(
     targetUrl: 'https://example.com/audition',
     days: 7,
     costIdr: 700_000,
-    imageId: image.id,
+    imageId: image.id as string,
     ...fields,
   }
 }

@@ -45,7 +45,7 @@ const STYLES = `
 .banners { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 26rem), 1fr)); gap: 1rem }
 .banner { padding: 0 0 1rem; overflow: hidden; text-decoration: none }
 .banner:hover { border-color: var(--borderStrong) }
-.banner img { width: 100%; height: auto }
+.banner img { width: 100%; height: auto; border-bottom: 1px solid var(--border) }
 .banner h2 { padding: .75rem 1rem 0; font-size: 1.125rem }
 .banner p { padding: 0 1rem }
 .more { margin-top: 1rem }

@@ -1,5 +1,7 @@
 import { definePublicRoute } from '../../http/define-route.js'
+import { ApiError } from '../../http/errors.js'
 import { getRequestLanguage } from '../../http/language.js'
+import { renderNotFoundPage } from '../../http/pages/not-found-page.js'
 import { createPageSchema, pageQuery } from '../../http/pagination.js'
 import { idParams } from '../../http/schemas.js'
 import { renderBannersPage } from './banners-page.js'
@@ -25,8 +27,16 @@ const getBannersPage = definePublicRoute({
   summary: 'Show the live banners as a web page',
   query: pageQuery,
   response: 'text/html',
-  handle: async (context, { query, request }) =>
-    renderBannersPage(context, getRequestLanguage(request), await listLiveBanners(context, query)),
+  async handle(context, { query, request }) {
+    const language = getRequestLanguage(request)
+    try {
+      return renderBannersPage(context, language, await listLiveBanners(context, query))
+    } catch (error) {
+      // The list refuses only an invalid cursor, such as that of a truncated link.
+      if (error instanceof ApiError) return renderNotFoundPage(context, language)
+      throw error
+    }
+  },
 })
 
 const getBannerImageFile = definePublicRoute({
