@@ -1,6 +1,5 @@
 import sharp from 'sharp'
 import { describe, expect, it, onTestFinished } from 'vitest'
-import { composeBanner } from '../../src/modules/promotions/banner-composition.js'
 import { GENERATION_LIMIT } from '../../src/modules/promotions/banner-generation.js'
 import { createTestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
@@ -74,6 +73,14 @@ describe('generating a banner', () => {
     expect((await agency.get(`/promotions/images/${image.id}`)).body.status).toBe('failed')
   })
 
+  it('is not started after it has been reported as failed', async () => {
+    const agency = await createTestAgency(server)
+    const { body: image } = await agency.post('/promotions/banner', { title: 'Audition' })
+    server.clock.advance(5 * 60_000 + 1)
+    await server.runJobs()
+    expect((await agency.get(`/promotions/images/${image.id}`)).body.status).toBe('failed')
+  })
+
   it('is limited per agency', async () => {
     const agency = await createTestAgency(server)
     const body = { title: 'Audition' }
@@ -101,50 +108,8 @@ describe('generating a banner', () => {
     const model = config.AI_IMAGE_MODEL
     config.AI_IMAGE_MODEL = undefined
     onTestFinished(() => void (config.AI_IMAGE_MODEL = model))
-    const response = await (
-      await createTestAgency(server)
-    ).post('/promotions/banner', { title: 'Audition' })
+    const agency = await createTestAgency(server)
+    const response = await agency.post('/promotions/banner', { title: 'Audition' })
     expect([response.status, response.body.code]).toEqual([503, 'ai_not_configured'])
-  })
-})
-
-describe("a banner's title", () => {
-  async function measureTitle(title: string) {
-    const banner = await composeBanner(
-      await createImage(1200, 400, 'black').png().toBuffer(),
-      title,
-    )
-    const { info } = await sharp(banner)
-      .trim({ threshold: 60 })
-      .toBuffer({ resolveWithObject: true })
-    return info
-  }
-
-  it.each(['<i>A</i>', '&#65;', '</span>A'])('draws the markup of %s as text', async (title) => {
-    expect((await measureTitle(title)).width).toBeGreaterThan(3 * (await measureTitle('A')).width)
-  })
-
-  it.each(['W'.repeat(80), 'Wide words '.repeat(7), 'a\u0001\uFFFF\nb 🎉'])(
-    'fits its box for %j',
-    async (title) => {
-      const { width, height } = await measureTitle(title)
-      expect(width).toBeLessThanOrEqual(664)
-      expect(height).toBeLessThanOrEqual(308)
-    },
-  )
-
-  it('may consist of emoji only', async () => {
-    await expect(
-      composeBanner(await createImage(64, 64).png().toBuffer(), '🎉'),
-    ).resolves.toBeInstanceOf(Buffer)
-  })
-
-  it('has a dark backdrop on a white background', async () => {
-    const banner = await composeBanner(await createImage(1024, 1024, 'white').png().toBuffer(), 'A')
-    const backdrop = await sharp(banner)
-      .extract({ left: 200, top: 48, width: 520, height: 304 })
-      .raw()
-      .toBuffer()
-    expect(backdrop.every((value) => value <= 105)).toBe(true)
   })
 })

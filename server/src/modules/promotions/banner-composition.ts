@@ -1,31 +1,22 @@
-import { createRequire } from 'node:module'
 import sharp, { type OverlayOptions } from 'sharp'
-import { BANNER_SIZE, encodeBanner, normaliseBackground } from './image-processing.js'
+import { TITLE_FONT_FILE, toPrintableTitle } from './banner-title.js'
+import { BANNER_SIZE, encodeBanner, normalizeBackground } from './image-processing.js'
 
-const FONT_FILE = createRequire(import.meta.url).resolve(
-  '@expo-google-fonts/inter-tight/600SemiBold/InterTight_600SemiBold.ttf',
-)
 const TITLE_BOX = { left: 64, top: 48, width: 660, height: 304 }
 const TITLE_COLOR = '#FBF8F1'
 const TITLE_SIZE_PX = 72
 /** The brightest grey, of 255, on which `TITLE_COLOR` keeps a contrast above 4.5 with a margin. */
 const MAX_BACKDROP_GREY = 96
 
-/** Returns `title` as literal Pango text, without emoji, for which the font has no glyphs. */
-function escapeTitle(title: string): string {
-  return title
-    .replace(/(?![©®™])\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}/gu, ' ')
-    .replace(/\p{Cf}|\p{Variation_Selector}|\p{Noncharacter_Code_Point}/gu, '')
-    .replace(/[\p{Cc}\s]+/gu, ' ')
-    .trim()
-    .replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
+function escapeMarkup(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
 }
 
-async function renderTitle(escapedTitle: string): Promise<OverlayOptions> {
+async function renderTitle(title: string): Promise<OverlayOptions> {
   const text = {
-    text: `<span foreground="${TITLE_COLOR}">${escapedTitle}</span>`,
+    text: `<span foreground="${TITLE_COLOR}">${escapeMarkup(title)}</span>`,
     font: `Inter Tight SemiBold ${TITLE_SIZE_PX}`,
-    fontfile: FONT_FILE,
+    fontfile: TITLE_FONT_FILE,
     width: TITLE_BOX.width,
     wrap: 'word-char',
     rgba: true,
@@ -63,12 +54,12 @@ async function createScrim(background: Buffer): Promise<OverlayOptions> {
   return { input: Buffer.from(svg) }
 }
 
-/** Sets `title` on `modelImage` and returns the banner as a JPEG. */
+/** Draws `title` on `modelImage` and returns the banner as a JPEG. */
 export async function composeBanner(modelImage: Buffer, title: string): Promise<Buffer> {
-  const background = await normaliseBackground(modelImage)
-  const escapedTitle = escapeTitle(title)
-  const overlays = escapedTitle
-    ? [await createScrim(background), await renderTitle(escapedTitle)]
+  const background = await normalizeBackground(modelImage)
+  const printableTitle = toPrintableTitle(title)
+  const overlays = printableTitle
+    ? [await createScrim(background), await renderTitle(printableTitle)]
     : []
   return encodeBanner(sharp(background).composite(overlays))
 }

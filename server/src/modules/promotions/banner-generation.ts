@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, gte } from 'drizzle-orm'
 import type { Config } from '../../config.js'
 import { runInTransaction, type Context } from '../../context.js'
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js'
 import { createAiClient } from '../../integrations/ai-client.js'
 import { defineJob, enqueueJobs } from '../../jobs/job.js'
 import { composeBanner } from './banner-composition.js'
-import { createBannerImage, type BannerImage } from './images.js'
+import { createBannerImage, getGenerationCutoff, type BannerImage } from './images.js'
 import { bannerImages } from './tables.js'
 
 export const GENERATION_LIMIT: RateLimit = {
@@ -42,20 +42,27 @@ async function requestBackground(config: Config, title: string): Promise<Buffer>
 
 export const generateBannerJob = defineJob<{ imageId: string; title: string }>({
   name: 'generate_banner',
-  async run({ config, db, logger }, { imageId, title }) {
-    const isImage = eq(bannerImages.id, imageId)
+  async run(context, { imageId, title }) {
+    const { config, db, logger } = context
+    const imageFilter = eq(bannerImages.id, imageId)
     const claim = await db
       .update(bannerImages)
       .set({ status: 'generating' })
-      .where(and(isImage, eq(bannerImages.status, 'queued')))
+      .where(
+        and(
+          imageFilter,
+          eq(bannerImages.status, 'queued'),
+          gte(bannerImages.createdAt, getGenerationCutoff(context)),
+        ),
+      )
     if (claim.rowCount === 0) return
     try {
       const content = await composeBanner(await requestBackground(config, title), title)
-      await db.update(bannerImages).set({ status: 'ready', content }).where(isImage)
+      await db.update(bannerImages).set({ status: 'ready', content }).where(imageFilter)
     } catch (error) {
       // The owner is waiting and can regenerate, so the queue does not retry.
       logger.warn({ err: error, imageId }, 'Banner generation failed')
-      await db.update(bannerImages).set({ status: 'failed' }).where(isImage)
+      await db.update(bannerImages).set({ status: 'failed' }).where(imageFilter)
     }
   },
 })

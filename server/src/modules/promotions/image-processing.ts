@@ -19,14 +19,8 @@ async function readImageSize(content: Buffer): Promise<{ width: number; height: 
     .metadata()
     .catch(refuseUnreadableImage)
   if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1e6) {
-    throw new ApiError(
-      422,
-      'image_too_many_pixels',
-      `The image exceeds ${MAX_MEGAPIXELS} megapixels.`,
-      {
-        maxMegapixels: MAX_MEGAPIXELS,
-      },
-    )
+    const message = `The image exceeds ${MAX_MEGAPIXELS} megapixels.`
+    throw new ApiError(422, 'image_too_many_pixels', message, { maxMegapixels: MAX_MEGAPIXELS })
   }
   return metadata.autoOrient
 }
@@ -40,7 +34,7 @@ export function encodeBanner(image: Sharp): Promise<Buffer> {
 }
 
 /** Checks an upload and re-encodes it, which drops its metadata and any appended bytes. */
-export async function normaliseUpload(content: Buffer): Promise<Buffer> {
+export async function normalizeUpload(content: Buffer): Promise<Buffer> {
   const { width, height } = await readImageSize(content)
   if (width < BANNER_SIZE.width || height < BANNER_SIZE.height) {
     const message = `The image is ${width}x${height}; the minimum is ${BANNER_SIZE.width}x${BANNER_SIZE.height}.`
@@ -50,7 +44,7 @@ export async function normaliseUpload(content: Buffer): Promise<Buffer> {
 }
 
 /** Returns the model's image, of any size, as a PNG of the banner's size. */
-export async function normaliseBackground(content: Buffer): Promise<Buffer> {
+export async function normalizeBackground(content: Buffer): Promise<Buffer> {
   await readImageSize(content)
   return cropToBanner(content).png({ compressionLevel: 1 }).toBuffer()
 }

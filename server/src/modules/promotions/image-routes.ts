@@ -4,7 +4,7 @@ import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js'
 import { idParams } from '../../http/schemas.js'
 import { getUploadedFile } from '../../http/upload.js'
 import { startBannerGeneration } from './banner-generation.js'
-import { MAX_UPLOAD_BYTES, normaliseUpload } from './image-processing.js'
+import { MAX_UPLOAD_BYTES, normalizeUpload } from './image-processing.js'
 import { createBannerImage, getBannerImage } from './images.js'
 import { bannerImageOutput, titleInput } from './schemas.js'
 
@@ -18,7 +18,7 @@ const postImage = defineOwnerRoute({
   response: bannerImageOutput,
   async handle(context, { session, request }) {
     await consumeRateLimit(context, UPLOAD_LIMIT, session.agencyId)
-    const content = await normaliseUpload(getUploadedFile(request).content)
+    const content = await normalizeUpload(getUploadedFile(request).content)
     return createBannerImage(context, session.agencyId, { content })
   },
 })

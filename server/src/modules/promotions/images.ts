@@ -8,14 +8,18 @@ import { defineJob } from '../../jobs/job.js'
 import type { bannerImageOutput } from './schemas.js'
 import { bannerImages, promotions } from './tables.js'
 
-/** An image that is not ready after this time counts as failed, as when its worker was killed. */
-const GENERATION_DEADLINE_MINUTES = 5
+const GENERATION_TIMEOUT_MINUTES = 5
 const UNUSED_IMAGE_LIFETIME_DAYS = 7
 
 export type BannerImage = z.input<typeof bannerImageOutput>
 
 export function getImageUrl({ config }: Context, imageId: string): string {
   return `${config.PUBLIC_URL}/banner-images/${imageId}`
+}
+
+/** An image that was created before the result and is not ready counts as failed. */
+export function getGenerationCutoff({ clock }: Context): Date {
+  return subMinutes(clock.now(), GENERATION_TIMEOUT_MINUTES)
 }
 
 export async function getBannerImage(
@@ -33,7 +37,7 @@ export async function getBannerImage(
     .where(and(eq(bannerImages.id, id), eq(bannerImages.agencyId, agencyId)))
   const { status, title, createdAt } = requireRow(rows, 'image')
   if (status === 'ready') return { id, title, status, imageUrl: getImageUrl(context, id) }
-  const isOverdue = createdAt < subMinutes(context.clock.now(), GENERATION_DEADLINE_MINUTES)
+  const isOverdue = createdAt < getGenerationCutoff(context)
   return { id, title, status: isOverdue ? 'failed' : status, imageUrl: null }
 }
 
