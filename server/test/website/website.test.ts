@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
 import { beforeEach, expect, test } from 'vitest'
 import { rateLimits } from '../../src/http/tables.js'
+import { saveBonusLevels } from '../../src/modules/bonus-levels/service.js'
 import { events } from '../../src/modules/events/tables.js'
 import { notifications } from '../../src/modules/notifications/tables.js'
 import { applicationInput } from '../../src/modules/website/schemas.js'
@@ -68,6 +69,19 @@ test('bonus levels and running events show only if the owner chooses', async () 
   const html = await getHtml()
   expect(html).toMatch(/Rp 200\.000.*10\.000 diamonds · 20 hours<.*January Sprint/s)
   expect(html).not.toContain('Finished Cup')
+})
+
+test('a target of 1 has a singular unit', async () => {
+  const level = { ...LEVEL_1, minDiamonds: 1, minHours: 1, minValidDays: 1 }
+  await saveBonusLevels(server.context, agency.id, [level])
+  await agency.put('/website', FULL_SETTINGS).expect(200)
+  expect(await getHtml()).toContain('>1 diamond · 1 hour · 1 valid day<')
+})
+
+test("an event's end has its year and is in the agency's time zone", async () => {
+  await createEvent('Annual League', '2027-12-31T18:00:00Z')
+  await agency.put('/website', FULL_SETTINGS).expect(200)
+  expect(await getHtml()).toContain('until 1 January 2028')
 })
 
 test('creators, earnings and applicants do not change the page', async () => {

@@ -2,6 +2,7 @@ import type { Context } from '../../../context.js'
 import type { Language } from '../../../http/language.js'
 import { definePage } from '../../../http/pages/layout.js'
 import type { FileResponse } from '../../../http/route.js'
+import { formatNumber } from '../../../lib/format.js'
 import { formatRupiah } from '../../../lib/money.js'
 import type { Agency } from '../../agencies/tables.js'
 import { getBonusLevels } from '../../bonus-levels/service.js'
@@ -36,6 +37,9 @@ const FORM_FIELDS: { name: ApplicationField; attributes: string }[] = [
   { name: 'message', attributes: 'rows="3"' },
 ]
 
+/** A longer name gets a smaller heading. */
+const MAX_SHORT_NAME_LENGTH = 32
+
 const renderPage = definePage(AGENCY_TEMPLATE, AGENCY_STYLES)
 
 function describeLevel(level: BonusLevel, texts: PageTexts['levels']): object {
@@ -45,7 +49,7 @@ function describeLevel(level: BonusLevel, texts: PageTexts['levels']): object {
     { minimum: level.minValidDays, unit: texts.validDays },
   ]
     .filter(({ minimum }) => minimum > 0)
-    .map(({ minimum, unit }) => `${minimum.toLocaleString('id-ID')} ${unit}`)
+    .map(({ minimum, unit }) => `${formatNumber(minimum)} ${minimum === 1 ? unit.one : unit.other}`)
   return { level: level.level, bonus: formatRupiah(level.bonusIdr), targets: targets.join(' · ') }
 }
 
@@ -53,6 +57,7 @@ function describeEvent({ name, metric, prizes, endAt }: AgencyEvent, visit: Visi
   const endDate = endAt.toLocaleDateString(visit.language === 'id' ? 'id-ID' : 'en-GB', {
     day: 'numeric',
     month: 'long',
+    year: 'numeric',
     timeZone: visit.agency.timeZone,
   })
   return { name, metric, prizes, endDate }
@@ -78,7 +83,8 @@ export async function renderAgencyPage(
   return renderPage(context, options, {
     texts,
     name: agency.name,
-    introduction,
+    isLongName: agency.name.length > MAX_SHORT_NAME_LENGTH,
+    introduction: introduction.replace(/\n\s*\n/g, '\n\n'),
     levels: levels.map((level) => describeLevel(level, texts.levels)),
     events: events.map((event) => describeEvent(event, visit)),
     referralCode: parameters.ref,

@@ -4,9 +4,10 @@ nav a { flex: none; padding: 1rem 0; font-size: .875rem }
 .masthead { display: flex; flex-direction: column-reverse; margin-bottom: 1rem }
 .masthead .hero { flex: 1; min-width: 0; padding-top: 1.25rem }
 .masthead .button { margin-top: .5rem }
+.long-name { font-size: clamp(1.5rem, 5vw, 2.5rem); line-height: 1.15 }
 .introduction { color: var(--textSecondary); font-size: 1.125rem; white-space: pre-line }
 .emblem { flex: none; width: 7rem; margin-top: 2rem; fill: none; stroke: var(--text); stroke-width: 8; stroke-linejoin: round }
-.emblem .echo { stroke: var(--borderStrong); stroke-width: 1; vector-effect: non-scaling-stroke }
+.emblem .outer-frames { stroke: var(--borderStrong); stroke-width: 1; vector-effect: non-scaling-stroke }
 .emblem circle { fill: var(--accent); stroke: none }
 .columns, .sections, section, form, .field { display: grid; grid-template-columns: minmax(0, 1fr); align-content: start }
 .columns, .sections { gap: 2.5rem }
@@ -15,7 +16,7 @@ section > .secondary { margin-top: -.5rem }
 .rows { padding-block: 0; list-style: none }
 .rows > li { padding: .875rem 0 }
 .rows > li + li { border-top: 1px solid var(--border) }
-.rows p, .event p, .error { font-size: .875rem }
+.rows p, .event p, .error, small { font-size: .875rem }
 .level { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 1rem }
 .level strong { color: var(--success) }
 .level p { width: 100% }
@@ -36,7 +37,7 @@ input, textarea { min-height: 3rem; padding: .6rem .75rem; border: 1px solid var
 @media (min-width: 48rem) {
   .masthead { flex-direction: row; align-items: center; gap: 4rem; padding: 2.5rem 0 }
   .masthead .button { justify-self: start }
-  .emblem { width: clamp(12rem, 26vw, 19rem); margin: 0 3rem 0 0 }
+  .emblem { align-self: start; width: clamp(12rem, 26vw, 19rem); margin: 0 3rem 0 0 }
   .columns { grid-template-columns: minmax(0, 1fr) minmax(0, 25rem); align-items: start; gap: 3rem }
 }
 @media (min-width: 48rem) and (min-height: 46rem) { #apply { position: sticky; top: 1rem } }

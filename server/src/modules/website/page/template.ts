@@ -68,7 +68,7 @@ const APPLICATION_SECTION = `
     <p class="referral overline"><%= texts.form.referralCode %> <span><%= it.referralCode %></span></p>
     <% } %>
     <button class="button"><%= texts.form.submit %></button>
-    <p class="secondary"><small><%= texts.form.getPrivacyNote(it.name) %></small></p>
+    <small class="secondary"><%= texts.form.getPrivacyNote(it.name) %></small>
   </form>
   <% } %>
 </section>`
@@ -81,12 +81,12 @@ export const AGENCY_TEMPLATE = `
 </nav>
 <header class="masthead">
   <div class="hero">
-    <h1><%= it.name %></h1>
+    <h1<% if (it.isLongName) { %> class="long-name"<% } %>><%= it.name %></h1>
     <p class="introduction"><%= it.introduction %></p>
     <% if (!it.form.isSent) { %><a class="button" href="#apply"><%= texts.join %></a><% } %>
   </div>
   <svg class="emblem" aria-hidden="true" viewBox="0 0 200 200">
-    <path class="echo" d="M100 1 199 100 100 199 1 100ZM100 21 179 100 100 179 21 100Z"/>
+    <path class="outer-frames" d="M100 1 199 100 100 199 1 100ZM100 21 179 100 100 179 21 100Z"/>
     <path d="M100 46 154 100 100 154 46 100Z"/>
     <circle cx="100" cy="100" r="17"/>
   </svg>
