@@ -16,7 +16,11 @@ export const amountInput = z.int().min(0).max(Number(MAX_AMOUNT_IDR)).transform(
 export const positiveAmountInput = z.int().min(1).max(Number(MAX_AMOUNT_IDR)).transform(BigInt)
 export const amountOutput = z.bigint().transform(Number).pipe(z.int())
 
-export const instantInput = z.iso.datetime({ offset: true }).transform((text) => new Date(text))
+/** Bounded, because neither PostgreSQL nor `instantOutput` accepts an ISO year outside 1 to 9999. */
+export const instantInput = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text))
+  .pipe(z.date().min(new Date('2020-01-01')).max(new Date('2100-01-01')))
 export const instantOutput = z
   .date()
   .transform((date) => date.toISOString())

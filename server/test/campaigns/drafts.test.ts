@@ -45,6 +45,7 @@ test.each([
   [{ quota: 1.5 }, 'invalid_request'],
   [{ type: 'podcast' }, 'invalid_request'],
   [{ title: '  ' }, 'invalid_request'],
+  [{ deadline: '9999-12-31T00:00:00Z' }, 'invalid_request'],
   [{ deadline: TEST_TIME }, 'deadline_passed'],
   [{ rewardIdr: 1e15, quota: 1 }, 'amount_too_large'],
 ])('a draft with %o is refused as %s', async (terms, code) => {
@@ -62,7 +63,7 @@ test('a draft can be edited and deleted without moving money', async () => {
   expect(await getBalance(agency)).toBe(200_000)
 })
 
-test('publishing holds the total, even the whole balance, and tells the platform', async () => {
+test('publishing holds the total, even the whole balance, and sends campaign.published', async () => {
   const agency = await createTestAgency(server, { balanceIdr: 105_000 })
   const id = await publishCampaign(agency)
   expect(await getBalance(agency)).toBe(0)
@@ -80,7 +81,7 @@ test('publishing is refused when the balance is one rupiah short', async () => {
   expect(await getCampaign(agency, id)).toMatchObject({ status: 'draft' })
 })
 
-test('a fee change reprices drafts, refuses their old total and spares published ones', async () => {
+test('a fee change reprices drafts, refuses their old total and leaves published ones unchanged', async () => {
   const agency = await createTestAgency(server, { balanceIdr: 500_000 })
   const publishedId = await publishCampaign(agency)
   const { id, totalIdr } = await createDraft(agency)

@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm'
 import { describe, expect, it, onTestFinished } from 'vitest'
-import { runInTransaction } from '../../src/context.js'
+import type { Context } from '../../src/context.js'
 import { notifications } from '../../src/modules/notifications/tables.js'
 import { getPrices, savePrices } from '../../src/modules/pricing/service.js'
 import { deleteUnusedImagesJob } from '../../src/modules/promotions/images.js'
 import { advancePromotionsJob } from '../../src/modules/promotions/schedule.js'
 import { lockWallet } from '../../src/modules/wallet/ledger.js'
-import { runContended } from '../support/lock-contention.js'
+import { runContended, runDuringTransaction } from '../support/lock-contention.js'
 import { createTestAgency, type TestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
 import { createPromotionBody } from './support.js'
@@ -79,16 +79,14 @@ describe('submitting', () => {
     const body = await createPromotionBody(agency)
     const prices = await getPrices(server.context)
     onTestFinished(() => savePrices(server.context, prices))
-    const raisePriceUnderLock = () =>
-      runInTransaction(server.context, async (context) => {
-        await lockWallet(context, agency.id)
-        await savePrices(context, { ...prices, promotionDayPriceIdr: 110_000n })
-      })
-    const [, refusal] = await runContended<unknown>(server, agency.id, [
-      raisePriceUnderLock,
-      async () => (await agency.sendWithPin('post', '/promotions', body)).body,
+    const raisePrice = async (context: Context): Promise<void> => {
+      await lockWallet(context, agency.id)
+      await savePrices(context, { ...prices, promotionDayPriceIdr: 110_000n })
+    }
+    const [response] = await runDuringTransaction(server, raisePrice, [
+      () => agency.sendWithPin('post', '/promotions', body),
     ])
-    expect(refusal).toMatchObject({ code: 'promotion_price_changed', costIdr: 770_000 })
+    expect(response.body).toMatchObject({ code: 'promotion_price_changed', costIdr: 770_000 })
   })
 
   it("treats another agency's promotion and image as missing", async () => {
@@ -137,6 +135,14 @@ describe('the review', () => {
       ),
     ).toHaveLength(1)
   })
+
+  it.each(['0000-01-01T00:00:00+07:00', '9999-12-31T23:59:59-10:00'])(
+    'refuses an approval that starts at %s',
+    async (startsAt) => {
+      const { id } = await submitPromotion()
+      await sendDecision(id, { ...APPROVAL, startsAt }).expect(400)
+    },
+  )
 
   it('refuses a cancellation or rejection after approval', async () => {
     const { agency, id } = await submitPromotion()

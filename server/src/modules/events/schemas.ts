@@ -7,10 +7,6 @@ import { EVENT_METRICS } from './tables.js'
 /** The number of entries in an event's detail and in `leaderboard:update`. */
 export const LIVE_ENTRY_COUNT = 20
 
-const boundedInstantInput = instantInput.pipe(
-  z.date().min(new Date('2020-01-01')).max(new Date('2100-01-01')),
-)
-
 const prizeTierSchema = z.object({
   rank: z.int().min(1).max(LIVE_ENTRY_COUNT),
   prize: createTextInput(80),
@@ -19,8 +15,8 @@ const prizeTierSchema = z.object({
 export const eventInput = z.object({
   name: createTextInput(80),
   metric: z.enum(EVENT_METRICS),
-  startAt: boundedInstantInput,
-  endAt: boundedInstantInput,
+  startAt: instantInput,
+  endAt: instantInput,
   prizes: z.array(prizeTierSchema).min(1).max(LIVE_ENTRY_COUNT),
 })
 
@@ -68,7 +64,7 @@ export const eventDetailOutput = eventOutput.extend(liveLeaderboardOutput.shape)
 const activityInput = z.object({
   id: idSchema,
   creatorId: idSchema,
-  occurredAt: boundedInstantInput,
+  occurredAt: instantInput,
   diamonds: z.int().min(0).max(1_000_000_000).default(0),
   liveMinutes: z.int().min(0).max(1440).default(0),
 })
