@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto'
 import { beforeEach, expect, test } from 'vitest'
 import { getFollowerBand, maskContact } from '../../src/modules/talent/anonymization.js'
+import { deleteProspect } from '../../src/modules/talent/prospects.js'
 import { prospects } from '../../src/modules/talent/tables.js'
 import { createClient } from '../support/client.js'
+import { runDuringTransaction } from '../support/lock-contention.js'
 import { createTestAgency, type TestAgency } from '../support/test-agency.js'
 import { TEST_TIME, useTestServer } from '../support/test-server.js'
 
@@ -112,6 +114,15 @@ test('concurrent and repeated invites send one webhook with the referral link', 
   expect(
     server.simulator.webhooks.filter(({ data }) => data.prospectId === prospectId),
   ).toMatchObject([{ type: 'prospect.invited', data: { agencyId: agency.id, referralUrl } }])
+})
+
+test('an invite to a prospect who is being removed is 404', async () => {
+  const id = await putProspect()
+  const agency = await createTestAgency(server)
+  const [response] = await runDuringTransaction(server, (context) => deleteProspect(context, id), [
+    () => agency.post(`/prospects/${id}/invite`),
+  ])
+  expect(response.status).toBe(404)
 })
 
 test('invites belong to one agency and are listed by their time', async () => {

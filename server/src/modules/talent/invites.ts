@@ -28,7 +28,13 @@ export function inviteProspect(
 ): Promise<Date> {
   return runInTransaction(context, async (context) => {
     const { db, config, clock } = context
-    requireRow(await db.select().from(prospects).where(eq(prospects.id, prospectId)), 'prospect')
+    // The row lock keeps a concurrent removal from violating the invite's foreign key.
+    const rows = await db
+      .select()
+      .from(prospects)
+      .where(eq(prospects.id, prospectId))
+      .for('key share')
+    requireRow(rows, 'prospect')
     const [newInvite] = await db
       .insert(prospectInvites)
       .values({ agencyId, prospectId, invitedAt: clock.now() })
