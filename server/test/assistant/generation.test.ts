@@ -50,7 +50,7 @@ describe('a reply', () => {
     await waitForReply(agency, threadId, { status: 'stopped', text: 'Call ' })
   })
 
-  it('fails when its server is gone and the lease expires, and can be retried', async () => {
+  it('fails when its server has stopped and the lease expires, and can be retried', async () => {
     const agency = await createTestAgency(server)
     const secondServer = await startServer({ ...server.context, runsJobs: false })
     const client = createClient(`http://127.0.0.1:${secondServer.port}`, agency.token)
@@ -69,7 +69,7 @@ describe('a reply', () => {
     expect(messages).toMatchObject([{ text: 'Hello' }, { text: 'Hello again.' }])
   })
 
-  it('outlasts its first lease while its server is alive', async () => {
+  it('has its lease extended while its server runs', async () => {
     const { agency, threadId, call } = await startReply()
     for (const text of ['a', 'aa', 'aaa']) {
       server.clock.advance(15_000)
@@ -111,26 +111,41 @@ describe('a reply', () => {
     await waitForReply(agency, threadId, { status })
   })
 
-  it('is cut at 8,000 characters', async () => {
+  it('is truncated at 8,000 characters', async () => {
     const { agency, threadId, call } = await startReply()
     call.sendText('a'.repeat(9000))
 
     await waitForReply(agency, threadId, { status: 'stopped', text: 'a'.repeat(8000) })
   })
 
-  it('is one of at most three per agency and one per thread, and takes no job slot', async () => {
+  it('blocks a question and a summary in its thread', async () => {
     const { agency, threadId, call } = await startReply()
-    await agency.post('/ai/chat', { threadId, text: 'And?' }).expect(409)
-    await agency.post('/ai/summary', { threadId }).expect(409)
+
+    await agency.post('/ai/chat', { threadId, text: 'And?' }).expect(409, /reply_in_progress/)
+    await agency.post('/ai/summary', { threadId }).expect(409, /reply_in_progress/)
+
+    call.finish('Done.')
+    await waitForReply(agency, threadId)
+  })
+
+  it('takes no job slot', async () => {
+    const { agency, threadId, call } = await startReply()
+
+    const { rowCount } = await server.context.db.execute(sql`select from graphile_worker.jobs`)
+
+    expect(rowCount).toBe(0)
+    call.finish('Done.')
+    await waitForReply(agency, threadId)
+  })
+
+  it('is one of at most three per agency', async () => {
+    const { agency, threadId, call } = await startReply()
     const threadIds = [threadId, await askQuestion(agency), await askQuestion(agency)]
     const calls = [call, await model.waitForCall(), await model.waitForCall()]
 
     const response = await agency.post('/ai/chat', { text: 'Fourth' }).expect(429)
 
     expect(response.body.code).toBe('assistant_busy')
-    expect((await server.context.db.execute(sql`select from graphile_worker.jobs`)).rowCount).toBe(
-      0,
-    )
     for (const call of calls) call.finish('Done.')
     for (const threadId of threadIds) await waitForReply(agency, threadId)
   })

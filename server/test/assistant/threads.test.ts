@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto'
+import { eq } from 'drizzle-orm'
 import { describe, expect, it, onTestFinished } from 'vitest'
 import { consumeRateLimit } from '../../src/http/rate-limit.js'
 import { REPLY_LIMIT } from '../../src/modules/assistant/reply-start.js'
+import { aiMessages } from '../../src/modules/assistant/tables.js'
 import { askQuestion, waitForReply } from '../support/assistant-client.js'
 import { createTestAgency, LEVEL_1 } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
@@ -51,6 +53,18 @@ describe('threads, with the stand-in', () => {
     const agency = await createTestAgency(server)
 
     await waitForReply(agency, await askQuestion(agency, fault), { status: 'failed' })
+  })
+
+  it('refuse a question after 100 messages', async () => {
+    const agency = await createTestAgency(server)
+    const threadId = await askQuestion(agency)
+    const { messages } = await waitForReply(agency, threadId)
+    await server.context.db
+      .update(aiMessages)
+      .set({ position: 99 })
+      .where(eq(aiMessages.id, messages[1].id))
+
+    await agency.post('/ai/chat', { threadId, text: 'And?' }).expect(409, /thread_full/)
   })
 
   it('are listed by last use and can be deleted', async () => {

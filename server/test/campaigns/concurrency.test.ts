@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { sql } from 'drizzle-orm'
-import { beforeEach, expect, test, vi } from 'vitest'
+import { beforeEach, expect, test } from 'vitest'
 import { runInTransaction, type Context } from '../../src/context.js'
 import { closeCampaign, closeCampaignIfDue } from '../../src/modules/campaigns/closing.js'
 import { approveSubmissions, rejectSubmissions } from '../../src/modules/campaigns/decisions.js'
 import { deleteDraft, publishDraft } from '../../src/modules/campaigns/drafts.js'
 import { receiveSubmission } from '../../src/modules/campaigns/submissions.js'
+import { runDuringTransaction } from '../support/lock-contention.js'
 import { createTestAgency, type TestAgency } from '../support/test-agency.js'
 import { useTestServer } from '../support/test-server.js'
 import {
@@ -26,26 +26,15 @@ beforeEach(async () => {
   agency = await createTestAgency(server, { balanceIdr: 105_000 })
 })
 
-async function isAnyConnectionBlocked(): Promise<boolean> {
-  const { rows } = await server.context.db.execute(sql`
-    select pid from pg_stat_activity
-    where datname = current_database() and wait_event_type = 'Lock'`)
-  return rows.length > 0
-}
-
 /** Starts `second` while `first` is uncommitted. Returns the error code of `second`, or `ok`. */
-async function runOverlapping(first: Operation, second: Operation): Promise<string> {
-  let outcome: string | undefined
-  const { secondRun } = await runInTransaction(server.context, async (context) => {
-    await first(context)
-    const secondRun = runInTransaction(server.context, second).then(
-      () => (outcome = 'ok'),
-      (error) => (outcome = error.code ?? error.message),
+async function getOverlapOutcome(first: Operation, second: Operation): Promise<string> {
+  const runSecond = (): Promise<string> =>
+    runInTransaction(server.context, second).then(
+      () => 'ok',
+      (error) => error.code ?? error.message,
     )
-    await vi.waitUntil(async () => outcome ?? (await isAnyConnectionBlocked()), 30_000)
-    return { secondRun }
-  })
-  return secondRun
+  const [outcome] = await runDuringTransaction(server, first, [runSecond])
+  return outcome
 }
 
 test('20 concurrent approvals on quota 1 approve one', async () => {
@@ -63,7 +52,7 @@ test('20 concurrent approvals on quota 1 approve one', async () => {
 
 test('a draft that is being published cannot be deleted', async () => {
   const { id } = await createDraft(agency)
-  const outcome = await runOverlapping(
+  const outcome = await getOverlapOutcome(
     (context) => publishDraft(context, agency.id, id, 105_000n),
     (context) => deleteDraft(context, agency.id, id),
   )
@@ -72,7 +61,7 @@ test('a draft that is being published cannot be deleted', async () => {
 
 test('a submission that is being approved cannot be rejected', async () => {
   const ids = await createSubmissions(server, agency, await publishCampaign(agency), 1)
-  const outcome = await runOverlapping(
+  const outcome = await getOverlapOutcome(
     (context) => approveSubmissions(context, agency.id, ids),
     (context) => rejectSubmissions(context, agency.id, ids, 'Off topic'),
   )
@@ -83,7 +72,7 @@ test('a campaign that is being closed accepts no submission', async () => {
   const campaignId = await publishCampaign(agency)
   const creatorId = (await agency.createCreator()).id
   const fields = { campaignId, creatorId, contentUrl: 'https://video.example/1' }
-  const outcome = await runOverlapping(
+  const outcome = await getOverlapOutcome(
     (context) => closeCampaign(context, agency.id, campaignId),
     (context) => receiveSubmission(context, randomUUID(), fields),
   )
@@ -93,7 +82,7 @@ test('a campaign that is being closed accepts no submission', async () => {
 test('the job and the owner closing at once refund once', async () => {
   const id = await publishCampaign(agency)
   server.clock.set(DEADLINE)
-  const outcome = await runOverlapping(
+  const outcome = await getOverlapOutcome(
     (context) => closeCampaignIfDue(context, agency.id, id),
     (context) => closeCampaign(context, agency.id, id),
   )
@@ -105,7 +94,7 @@ test('a reward that is approved while the job runs is not also refunded', async 
   const id = await publishCampaign(agency)
   const ids = await createSubmissions(server, agency, id, 1)
   server.clock.set('2027-01-28T00:00:00Z')
-  await runOverlapping(
+  await getOverlapOutcome(
     (context) => approveSubmissions(context, agency.id, ids),
     (context) => closeCampaignIfDue(context, agency.id, id),
   )

@@ -13,7 +13,7 @@ const TERMS = {
 }
 const NO_ACTIVITY = { diamonds: 0, liveMinutes: 0, validDays: 0 }
 const FULL_MONTH = { month: '2027-01', isProvisional: false, coveredDayCount: 31 }
-const createPartMonth = (coveredDayCount: number): Period => ({
+const createPartialMonth = (coveredDayCount: number): Period => ({
   month: '2027-01',
   isProvisional: true,
   coveredDayCount,
@@ -43,16 +43,16 @@ describe('near a level', () => {
     ])
   })
 
-  it('leaves out a creator who misses one threshold by more', () => {
+  it('omits a creator who misses one threshold by more', () => {
     expect(listInsights({ diamonds: 8999, liveMinutes: 1200, validDays: 7 })).toEqual([])
   })
 
-  it('leaves out a creator who needs more valid days than the month has left', () => {
+  it('omits a creator who needs more valid days than the month has left', () => {
     const figures = { diamonds: 40_000, liveMinutes: 2400, validDays: 18 }
-    expect(listInsights(figures, {}, createPartMonth(30))).toEqual([])
+    expect(listInsights(figures, {}, createPartialMonth(30))).toEqual([])
   })
 
-  it('names a shortfall that, once made up, reaches the level', () => {
+  it('names a shortfall that, once added, reaches the level', () => {
     const figures = fc.record({
       diamonds: fc.integer({ min: 35_000, max: 45_000 }),
       liveMinutes: fc.integer({ min: 2100, max: 2600 }),
@@ -78,14 +78,14 @@ describe('on pace', () => {
   const figures = { diamonds: 15_000, liveMinutes: 900, validDays: 8 }
 
   it('names the level that the daily pace reaches by the end of the month', () => {
-    expect(listInsights(figures, {}, createPartMonth(10))).toMatchObject([
+    expect(listInsights(figures, {}, createPartialMonth(10))).toMatchObject([
       { kind: 'on_pace', level: 2, projectedDiamonds: 46_500, shortfall: { diamonds: 25_000 } },
     ])
   })
 
   it('projects neither a full month nor the first four days', () => {
     expect(listInsights(figures)).toEqual([])
-    expect(listInsights(figures, {}, createPartMonth(4))).toEqual([])
+    expect(listInsights(figures, {}, createPartialMonth(4))).toEqual([])
   })
 })
 
@@ -101,9 +101,9 @@ describe('trends', () => {
     expect(listInsights({ diamonds }, previous)).toMatchObject(expected)
   })
 
-  it('compares a part month with the same number of days', () => {
-    expect(listInsights({ diamonds: 20_000 }, previous, createPartMonth(10))).toEqual([])
-    expect(listInsights({ diamonds: 30_000 }, previous, createPartMonth(10))).toEqual([
+  it('compares a partial month with the same number of days', () => {
+    expect(listInsights({ diamonds: 20_000 }, previous, createPartialMonth(10))).toEqual([])
+    expect(listInsights({ diamonds: 30_000 }, previous, createPartialMonth(10))).toEqual([
       { kind: 'rising', diamonds: 30_000, baselineDiamonds: 20_000, changePct: 50 },
     ])
   })
