@@ -21,11 +21,8 @@ export function createAiClient(
 ): { client: OpenAI; model: string } {
   const model = getModelName(config, purpose)
   if (!config.AI_BASE_URL || !model) {
-    throw new ApiError(
-      503,
-      'ai_not_configured',
-      `No ${purpose} model is configured on this server.`,
-    )
+    const message = `No ${purpose} model is configured on this server.`
+    throw new ApiError(503, 'ai_not_configured', message)
   }
   // The client requires a key, and would read OPENAI_* variables for every option left unset.
   const client = new OpenAI({

@@ -14,7 +14,7 @@ export type PostgresAdapter = {
 /**
  * Gives the adapter two connections of its own. With the shared pool, concurrent NOTIFYs would
  * reorder messages, and every lost listener would leak a slot, since the adapter never releases it.
- * `onReconnect` runs when the listener is back; messages sent while it was down are lost.
+ * `onReconnect` runs when the listener has reconnected; messages sent meanwhile are lost.
  */
 export function createPostgresAdapter(
   databaseUrl: string,

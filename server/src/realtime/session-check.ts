@@ -11,7 +11,7 @@ async function disconnectEndedSessions(io: Server, context: Context): Promise<vo
   const sockets = [...io.sockets.sockets.values()]
   if (sockets.length === 0) return
   const sessionIds = [...new Set(sockets.map((socket) => socket.data.sessionId))]
-  const liveSessions = await context.db
+  const activeSessions = await context.db
     .select({ id: sessions.id })
     .from(sessions)
     .where(
@@ -20,15 +20,15 @@ async function disconnectEndedSessions(io: Server, context: Context): Promise<vo
         gt(sessions.expiresAt, context.clock.now()),
       ),
     )
-  const liveSessionIds = new Set(liveSessions.map((session) => session.id))
+  const activeSessionIds = new Set(activeSessions.map((session) => session.id))
   for (const socket of sockets) {
-    if (!liveSessionIds.has(socket.data.sessionId)) socket.disconnect(true)
+    if (!activeSessionIds.has(socket.data.sessionId)) socket.disconnect(true)
   }
 }
 
 /**
  * While this process has sockets, disconnects those whose session has ended. This covers expiry,
- * and a revocation whose `disconnect` message was lost or overtook the handshake.
+ * and a revocation whose `disconnect` message was lost or arrived before the handshake ended.
  */
 export function watchSocketSessions(io: Server, context: Context): void {
   let isWatching = false

@@ -35,12 +35,14 @@ export function createSocketPublisher(io: Server): Publisher {
     publish(message) {
       if (message.type === 'emit') {
         io.to(getAgencyRoom(message.agencyId)).emit(message.event, message.payload)
-      } else io.in(getSessionRoom(message.sessionId)).disconnectSockets(true)
+      } else {
+        io.in(getSessionRoom(message.sessionId)).disconnectSockets(true)
+      }
     },
   }
 }
 
-/** Admits a socket for as long as its `auth.token` is a live owner session. */
+/** Admits a socket for as long as its `auth.token` is an active owner session. */
 export function authenticateSockets(io: Server, context: Context): void {
   watchSocketSessions(io, context)
   io.use(async (socket, next) => {

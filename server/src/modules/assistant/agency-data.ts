@@ -4,6 +4,7 @@ import { and, desc, eq, lte } from 'drizzle-orm'
 import type { Context } from '../../context.js'
 import { PERCENT_DECIMALS, unscaleDecimal } from '../../lib/money.js'
 import type { Month } from '../../lib/months.js'
+import { truncateText } from '../../lib/text.js'
 import { getAgency } from '../agencies/service.js'
 import type { Session } from '../auth/sessions.js'
 import { getBonusLevels } from '../bonus-levels/service.js'
@@ -12,7 +13,6 @@ import { listInsightsOfKind } from '../insights/lists.js'
 import type { InsightSummary } from '../insights/schemas.js'
 import { getInsightSummary } from '../insights/snapshot.js'
 import { recaps } from '../recaps/tables.js'
-import { truncateText } from './prompt.js'
 
 // Everything that leaves the server for the model is selected here, field by field.
 

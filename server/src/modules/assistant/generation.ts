@@ -74,9 +74,16 @@ export async function generateReply(
   clearTimeout(timeout)
   controller.abort()
   await progress
-  await updateGeneratingMessages(context, eq(aiMessages.id, reply.id), { ...draft, status }).then(
+  try {
+    const fields = { ...draft, status }
+    const updatedCount = await updateGeneratingMessages(
+      context,
+      eq(aiMessages.id, reply.id),
+      fields,
+    )
     // With no row updated, the owner stopped the reply and `failure` is only the abort.
-    (updatedCount) => updatedCount > 0 && failure && logError(failure),
-    logError,
-  )
+    if (failure && updatedCount > 0) logError(failure)
+  } catch (error) {
+    logError(error)
+  }
 }

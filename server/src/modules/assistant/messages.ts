@@ -22,7 +22,7 @@ export function listMessages(context: Context, threadId: string): Promise<AiMess
 }
 
 /**
- * Updates and announces the messages that match `condition` and are still generating, and returns
+ * Updates and emits the messages that match `condition` and are still generating, and returns
  * their count. A message that has ended therefore never changes again.
  */
 export async function updateGeneratingMessages(

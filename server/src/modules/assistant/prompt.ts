@@ -19,12 +19,6 @@ type PromptInput = {
   isSummary: boolean
 }
 
-/** Shortens `text` to `maxLength` code points. */
-export function truncateText(text: string, maxLength: number): string {
-  const characters = [...text]
-  return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text
-}
-
 function buildInstructions(language: Language): string {
   return [
     'You advise the owner of a live-streaming agency on strategy, campaigns and recruiting, in the phone app Sanggar.',

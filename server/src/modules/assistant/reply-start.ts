@@ -56,7 +56,7 @@ export async function startReply(
   planReply: (context: Context) => Promise<ReplyPlan>,
 ): Promise<Thread> {
   const { agencyId } = requester
-  const ai = createAiClient(context.config, 'chat')
+  const chatModel = createAiClient(context.config, 'chat')
   await consumeRateLimit(context, REPLY_LIMIT, agencyId)
   let reply: AiMessage | undefined
   try {
@@ -71,7 +71,7 @@ export async function startReply(
     return result.thread
   } finally {
     // Not a queued job: a slow model would hold one of the worker's few slots for minutes.
-    if (reply) void generateReply(context, ai, requester, reply)
+    if (reply) void generateReply(context, chatModel, requester, reply)
     else await refundRateLimit(context, REPLY_LIMIT, agencyId)
   }
 }

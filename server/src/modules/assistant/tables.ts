@@ -33,7 +33,7 @@ export const aiMessages = pgTable(
     recapMonth: text(),
     /** The client's id for a question, which makes sending it idempotent. */
     requestId: uuid(),
-    /** Extended by the process that generates the text. Past it, that process is presumed dead. */
+    /** Extended by the process that generates the text. Once it expires, the message fails. */
     leaseExpiresAt: instantColumn(),
     createdAt: instantColumn().notNull(),
   },

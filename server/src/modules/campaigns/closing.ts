@@ -26,7 +26,7 @@ async function lockForClosing(
   }
 }
 
-/** Returns the refund. */
+/** Returns the refunded amount. */
 async function closeAndRefund(context: Context, campaign: Campaign): Promise<bigint> {
   const refundIdr = calculateHeldAmount(campaign)
   if (refundIdr > 0n) {
@@ -66,7 +66,7 @@ export function closeCampaignIfDue(context: Context, agencyId: string, id: strin
     await recordDecision(
       context,
       and(eq(submissions.campaignId, id), eq(submissions.status, 'pending')),
-      { status: 'rejected', reason: EXPIRY_REASON, isExpired: true },
+      { status: 'rejected', rewardIdr: 0n, reason: EXPIRY_REASON, isExpired: true },
     )
     await notifyOfClosing(context, campaign, await closeAndRefund(context, campaign))
   })

@@ -10,17 +10,17 @@ import { submissionDecidedWebhook } from './webhooks.js'
 
 type Decision =
   | { status: 'approved'; rewardIdr: bigint }
-  | { status: 'rejected'; reason: string; isExpired?: boolean }
+  | { status: 'rejected'; rewardIdr: 0n; reason: string; isExpired?: boolean }
 
 type Approval = { approvedCount: number; rewardedIdr: bigint; campaignTitles: string[] }
 
-/** Applies `decision` to the submissions that match `filter`, and tells the platform. */
+/** Applies `decision` to the submissions that match `filter`, and queues a webhook for each. */
 export async function recordDecision(
   context: Context,
   filter: SQL | undefined,
   decision: Decision,
 ): Promise<void> {
-  const { rewardIdr, ...fields } = { rewardIdr: 0n, ...decision }
+  const { rewardIdr, ...fields } = decision
   const rows = await context.db
     .update(submissions)
     .set({ ...fields, decidedAt: context.clock.now() })
@@ -120,7 +120,11 @@ export function rejectSubmissions(
 ): Promise<number> {
   return runInTransaction(context, async (context) => {
     const pending = await lockPendingSubmissions(context, agencyId, ids, 'rejected')
-    await recordDecision(context, matchSubmissions(pending), { status: 'rejected', reason })
+    await recordDecision(context, matchSubmissions(pending), {
+      status: 'rejected',
+      rewardIdr: 0n,
+      reason,
+    })
     return pending.length
   })
 }

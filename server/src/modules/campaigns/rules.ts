@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants'
 import { ApiError } from '../../http/errors.js'
 import { applyBasisPoints, MAX_AMOUNT_IDR } from '../../lib/money.js'
 import type { Campaign } from './tables.js'
@@ -28,7 +29,7 @@ export function calculateHeldAmount(campaign: Campaign): bigint {
 }
 
 export function getReviewEnd(deadline: Date): Date {
-  return new Date(deadline.getTime() + REVIEW_PERIOD_DAYS * 86_400_000)
+  return new Date(deadline.getTime() + REVIEW_PERIOD_DAYS * millisecondsInDay)
 }
 
 export function isAcceptingSubmissions(campaign: Campaign, now: Date): boolean {

@@ -39,7 +39,7 @@ async function claimAndEmitUpdate(
 /**
  * Makes sure that an update with the changes committed so far is emitted, at most one per
  * `MIN_BROADCAST_INTERVAL_MS` across all processes. The next sequence number is claimed by
- * compare-and-swap. Whichever process wins reads the board afterwards, and so covers the others.
+ * compare-and-swap. The process that claims it then reads the scores, the others' changes included.
  */
 export async function broadcastLeaderboard(context: Context, eventId: string): Promise<void> {
   const [state] = await context.db

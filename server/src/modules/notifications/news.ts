@@ -3,6 +3,7 @@ import type { z } from 'zod'
 import { runInTransaction, type Context } from '../../context.js'
 import { getFirstRow } from '../../db/rows.js'
 import { assertFieldsUnchanged } from '../../http/errors.js'
+import { splitIntoChunks } from '../../lib/chunks.js'
 import { getAgency } from '../agencies/service.js'
 import { agencies } from '../agencies/tables.js'
 import { createNotifications } from './create.js'
@@ -36,8 +37,7 @@ export async function publishNews(
       return assertFieldsUnchanged(getFirstRow(stored), { agencyId })
     }
     const recipientIds = await listRecipientIds(context, agencyId)
-    for (let offset = 0; offset < recipientIds.length; offset += BATCH_SIZE) {
-      const batch = recipientIds.slice(offset, offset + BATCH_SIZE)
+    for (const batch of splitIntoChunks(recipientIds, BATCH_SIZE)) {
       await createNotifications(
         context,
         batch.map((agencyId) => ({ agencyId, kind: 'platform', texts, targetRoute })),

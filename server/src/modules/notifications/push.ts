@@ -3,6 +3,7 @@ import { z } from 'zod'
 import type { Context } from '../../context.js'
 import { idSchema } from '../../http/schemas.js'
 import { defineWebhook, enqueueWebhooks } from '../../integrations/webhooks.js'
+import { truncateText } from '../../lib/text.js'
 import { accounts, sessions } from '../auth/tables.js'
 import type { pushDeviceInput } from './schemas.js'
 import { NOTIFICATION_KINDS, PUSH_PLATFORMS, pushDevices, type Notification } from './tables.js'
@@ -24,12 +25,6 @@ export const pushMessageWebhook = defineWebhook({
   }),
 })
 
-function truncateBody(body: string): string {
-  const characters = Array.from(body)
-  if (characters.length <= MAX_BODY_LENGTH) return body
-  return `${characters.slice(0, MAX_BODY_LENGTH - 1).join('')}…`
-}
-
 /** A session has one device, and a device belongs to the session that registered it last. */
 export async function savePushDevice(
   context: Context,
@@ -46,7 +41,7 @@ export async function savePushDevice(
     .where(and(eq(pushDevices.sessionId, sessionId), ne(pushDevices.token, device.token)))
 }
 
-/** Without a webhook address nothing is queued, since a push that arrives days late misleads. */
+/** Queues nothing without `PLATFORM_WEBHOOK_URL`: the messages would be stale once it is set. */
 export async function enqueuePushMessages(
   context: Context,
   notifications: Notification[],
@@ -67,7 +62,7 @@ export async function enqueuePushMessages(
         platform,
         channelId: notification.kind,
         title: notification.texts[language].title,
-        body: truncateBody(notification.texts[language].body),
+        body: truncateText(notification.texts[language].body, MAX_BODY_LENGTH),
         data: { notificationId: notification.id, targetRoute: getTargetRoute(notification) },
       })),
   )

@@ -28,7 +28,7 @@ function createTexts({ title, days, costIdr }: Promotion, decision: Decision): N
   }
 }
 
-export async function notifyDecision(
+export async function notifyOfDecision(
   context: Context,
   promotion: Promotion,
   decision: Decision,

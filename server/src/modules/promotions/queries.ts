@@ -12,16 +12,17 @@ import { promotions, type Promotion } from './tables.js'
 export type PromotionView = Promotion & z.input<typeof promotionOutput>
 export type LiveBanner = z.input<typeof liveBannerOutput>
 
+function countRemainingDays({ status, endsAt }: Promotion, now: Date): number | null {
+  if (status !== 'live' || !endsAt) return null
+  return Math.max(0, Math.ceil((endsAt.getTime() - now.getTime()) / millisecondsInDay))
+}
+
 export function toPromotionView(context: Context, promotion: Promotion): PromotionView {
-  const { status, endsAt, imageId } = promotion
-  const remainingDays =
-    status === 'live' && endsAt
-      ? Math.max(
-          0,
-          Math.ceil((endsAt.getTime() - context.clock.now().getTime()) / millisecondsInDay),
-        )
-      : null
-  return { ...promotion, remainingDays, imageUrl: getImageUrl(context, imageId) }
+  return {
+    ...promotion,
+    remainingDays: countRemainingDays(promotion, context.clock.now()),
+    imageUrl: getImageUrl(context, promotion.imageId),
+  }
 }
 
 export async function getPromotion(

@@ -4,7 +4,7 @@ import { ApiError, requireRow } from '../../http/errors.js'
 import { enqueueWebhooks } from '../../integrations/webhooks.js'
 import { enqueueJobs } from '../../jobs/job.js'
 import { lockWallet, postTransactions } from '../wallet/ledger.js'
-import { notifyDecision } from './notifications.js'
+import { notifyOfDecision } from './notifications.js'
 import { getPromotion, type PromotionView } from './queries.js'
 import { advancePromotionsJob } from './schedule.js'
 import type { Decision } from './schemas.js'
@@ -40,7 +40,9 @@ async function applyOutcome(
   }
   if (outcome.status === 'cancelled') {
     await enqueueWebhooks(context, promotionCancelledWebhook, [promotion])
-  } else await notifyDecision(context, promotion, outcome)
+  } else {
+    await notifyOfDecision(context, promotion, outcome)
+  }
 }
 
 /** The first outcome is final. Repeating it changes nothing, and another one is refused. */

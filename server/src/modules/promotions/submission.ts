@@ -20,7 +20,7 @@ export async function quotePromotion(
   const dayPriceIdr = (await getPrices(context)).promotionDayPriceIdr
   const costIdr = dayPriceIdr * BigInt(days)
   if (costIdr > MAX_AMOUNT_IDR) {
-    throw new ApiError(422, 'amount_too_large', 'The cost exceeds Rp 10^15.')
+    throw new ApiError(422, 'amount_too_large', 'costIdr would exceed 10^15.')
   }
   const shortfallIdr = maxAmount(0n, costIdr - (await getBalance(context, agencyId)))
   return { days, dayPriceIdr, costIdr, shortfallIdr }
@@ -39,7 +39,8 @@ export async function submitPromotion(
   }
   const { costIdr } = await quotePromotion(context, agencyId, input.days)
   if (costIdr !== input.costIdr) {
-    throw new ApiError(409, 'promotion_price_changed', `The cost is now ${costIdr}.`, { costIdr })
+    const message = `costIdr is ${costIdr}, not the quoted ${input.costIdr}.`
+    throw new ApiError(409, 'promotion_price_changed', message, { costIdr })
   }
 
   const rows = await context.db

@@ -62,5 +62,8 @@ export async function listProspects(
     )
     .orderBy(...keyset.orderBy)
     .limit(keyset.limit)
-  return keyset.toPage(rows, (row) => [(isInvited && row.invitedAt) || row.listedAt, row.id])
+  return keyset.toPage(rows, ({ id, invitedAt, listedAt }) => [
+    isInvited && invitedAt ? invitedAt : listedAt,
+    id,
+  ])
 }

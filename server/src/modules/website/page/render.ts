@@ -4,6 +4,7 @@ import { definePage } from '../../../http/pages/layout.js'
 import type { FileResponse } from '../../../http/route.js'
 import { formatNumber } from '../../../lib/format.js'
 import { formatRupiah } from '../../../lib/money.js'
+import { truncateText } from '../../../lib/text.js'
 import type { Agency } from '../../agencies/tables.js'
 import { getBonusLevels } from '../../bonus-levels/service.js'
 import { listRunningEvents } from '../../events/running-events.js'
@@ -39,6 +40,7 @@ const FORM_FIELDS: { name: ApplicationField; attributes: string }[] = [
 
 /** A longer name gets a smaller heading. */
 const MAX_SHORT_NAME_LENGTH = 32
+const MAX_DESCRIPTION_LENGTH = 200
 
 const renderPage = definePage(AGENCY_TEMPLATE, AGENCY_STYLES)
 
@@ -77,7 +79,7 @@ export async function renderAgencyPage(
   const options = {
     language,
     title: `${agency.name} · ${texts.kind}`,
-    description: introduction.replace(/\s+/g, ' '),
+    description: truncateText(introduction.replace(/\s+/g, ' '), MAX_DESCRIPTION_LENGTH),
     path: getWebsitePath(agency, { ref: parameters.ref }),
   }
   return renderPage(context, options, {
