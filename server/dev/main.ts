@@ -37,7 +37,7 @@ runCommand(async () => {
   Test logins, all with the password ${TEST_LOGINS.password}
     ${TEST_LOGINS.ownerEmail}   owner of the demo agency, PIN ${TEST_LOGINS.pin}
     ${TEST_LOGINS.newOwnerEmail}    new owner, with no PIN and no data
-    ${TEST_LOGINS.creatorEmail}  a creator, whom the app turns away
+    ${TEST_LOGINS.creatorEmail}  a creator, whose sign-in the app refuses
 `)
   process.send?.('ready')
 })

@@ -16,16 +16,16 @@ function describeCreator(creator: Creator, texts: AnswerTexts): string {
       const gaps = [diamonds, liveMinutes, validDays].flatMap((value, index) =>
         value > 0 ? `${value.toLocaleString('id-ID')} ${texts.units[index]}` : [],
       )
-      return texts.encourage(name, gaps.join(', '), creator.level)
+      return texts.describeShortfall(name, gaps.join(', '), creator.level)
     }
     case 'declining':
-      return texts.callDeclining(name, -creator.changePct)
+      return texts.describeDecline(name, -creator.changePct)
     case 'stopped':
-      return texts.callStopped(name)
+      return texts.describeStop(name)
     case 'rising':
-      return texts.askRising(name, creator.changePct)
+      return texts.describeRise(name, creator.changePct)
     case 'top_earner':
-      return texts.thankTopEarner(name, creator.sharePct.toLocaleString('id-ID'))
+      return texts.describeTopEarner(name, creator.sharePct.toLocaleString('id-ID'))
   }
 }
 
@@ -42,12 +42,12 @@ function composeLines(question: string, data: Data, texts: AnswerTexts): string[
     const reviews = (data.campaigns ?? [])
       .filter(({ status }) => status === 'published')
       .slice(0, 1)
-      .map(({ title, approvedCount, quota }) => texts.fillCampaign(title, approvedCount, quota))
+      .map(({ title, approvedCount, quota }) => texts.describeCampaign(title, approvedCount, quota))
     return [...texts.campaigns, ...reviews, ...describeCreators(data, texts, ['rising'])]
   }
   if (/recruit|rekrut/i.test(question)) {
     const share = data.topFiveIncomeSharePct?.toLocaleString('id-ID')
-    return [...texts.recruiting, ...(share ? [texts.spreadIncome(share)] : [])]
+    return [...texts.recruiting, ...(share ? [texts.describeConcentration(share)] : [])]
   }
   if (!data.recap) return texts.noRecap
   if (/call|hubungi/i.test(question)) {
@@ -56,7 +56,7 @@ function composeLines(question: string, data: Data, texts: AnswerTexts): string[
   }
   const { commissionIdr, creatorCount } = data.recap
   return [
-    texts.income(formatRupiah(BigInt(commissionIdr)), creatorCount),
+    texts.describeIncome(formatRupiah(BigInt(commissionIdr)), creatorCount),
     ...describeCreators(data, texts, ['near_level', 'declining', 'rising', 'top_earner']),
     texts.runEvent,
   ]

@@ -18,15 +18,16 @@ export const ENGLISH_TEXTS = {
     'Ask your top creators to pass on your referral link.',
   ],
   runEvent: 'Start an hours event before the 20th.',
-  income: (amount: string, count: number) => `You earned ${amount} from ${count} creators.`,
-  encourage: (name: string, gaps: string, level: number) =>
+  describeIncome: (amount: string, count: number) => `You earned ${amount} from ${count} creators.`,
+  describeShortfall: (name: string, gaps: string, level: number) =>
     `Cheer on ${name}, who needs ${gaps} for level ${level}.`,
-  callDeclining: (name: string, pct: number) => `Call ${name}, whose diamonds are down ${pct}%.`,
-  callStopped: (name: string) => `Check on ${name}, who has stopped streaming.`,
-  askRising: (name: string, pct: number) => `Ask ${name} what works: diamonds are up ${pct}%.`,
-  thankTopEarner: (name: string, pct: string) => `Thank ${name}, who brings ${pct}% of income.`,
-  spreadIncome: (pct: string) => `Build a second tier: your top five bring ${pct}% of income.`,
-  fillCampaign: (title: string, count: number, quota: number) =>
+  describeDecline: (name: string, pct: number) => `Call ${name}, whose diamonds are down ${pct}%.`,
+  describeStop: (name: string) => `Check on ${name}, who has stopped streaming.`,
+  describeRise: (name: string, pct: number) => `Ask ${name} what works: diamonds are up ${pct}%.`,
+  describeTopEarner: (name: string, pct: string) => `Thank ${name}, who brings ${pct}% of income.`,
+  describeConcentration: (pct: string) =>
+    `Build a second tier: your top five bring ${pct}% of income.`,
+  describeCampaign: (title: string, count: number, quota: number) =>
     `Remind creators of “${title}”: ${count} of ${quota} are approved.`,
 }
 
@@ -52,13 +53,14 @@ export const INDONESIAN_TEXTS: AnswerTexts = {
     'Minta kreator teratas membagikan tautan referal Anda.',
   ],
   runEvent: 'Mulai event jam live sebelum tanggal 20.',
-  income: (amount, count) => `Anda memperoleh ${amount} dari ${count} kreator.`,
-  encourage: (name, gaps, level) => `Semangati ${name}, yang perlu ${gaps} untuk level ${level}.`,
-  callDeclining: (name, pct) => `Hubungi ${name}, yang berliannya turun ${pct}%.`,
-  callStopped: (name) => `Tanyakan kabar ${name}, yang berhenti live.`,
-  askRising: (name, pct) => `Tanyakan kiat ${name}: berliannya naik ${pct}%.`,
-  thankTopEarner: (name, pct) => `Apresiasi ${name}, penyumbang ${pct}% pendapatan.`,
-  spreadIncome: (pct) => `Bangun lapis kedua: lima teratas menyumbang ${pct}% pendapatan.`,
-  fillCampaign: (title, count, quota) =>
+  describeIncome: (amount, count) => `Anda memperoleh ${amount} dari ${count} kreator.`,
+  describeShortfall: (name, gaps, level) =>
+    `Semangati ${name}, yang perlu ${gaps} untuk level ${level}.`,
+  describeDecline: (name, pct) => `Hubungi ${name}, yang berliannya turun ${pct}%.`,
+  describeStop: (name) => `Tanyakan kabar ${name}, yang berhenti live.`,
+  describeRise: (name, pct) => `Tanyakan kiat ${name}: berliannya naik ${pct}%.`,
+  describeTopEarner: (name, pct) => `Apresiasi ${name}, penyumbang ${pct}% pendapatan.`,
+  describeConcentration: (pct) => `Bangun lapis kedua: lima teratas menyumbang ${pct}% pendapatan.`,
+  describeCampaign: (title, count, quota) =>
     `Ingatkan kreator tentang “${title}”: ${count} dari ${quota} disetujui.`,
 }

@@ -4,6 +4,7 @@ import { Router, type Response } from 'express'
 import type { ChatCompletion, ChatCompletionChunk } from 'openai/resources/chat/completions'
 import { z } from 'zod'
 import { composeAnswer } from './chat-answers.js'
+import { createErrorBody } from './error-body.js'
 
 const WORD_INTERVAL_MS = 20
 const SLOW_WORD_INTERVAL_MS = 500
@@ -18,10 +19,6 @@ const requestSchema = z.object({
 })
 
 type Identity = Pick<ChatCompletion, 'id' | 'created' | 'model'>
-
-function createErrorBody(type: string, message: string): object {
-  return { error: { message: `Stand-in: ${message}`, type, param: null, code: null } }
-}
 
 async function streamAnswer(
   response: Response,

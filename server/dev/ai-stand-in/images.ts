@@ -3,6 +3,7 @@ import { Router } from 'express'
 import type { ImagesResponse } from 'openai/resources/images'
 import { z } from 'zod'
 import { drawBackground } from './backgrounds.js'
+import { createErrorBody } from './error-body.js'
 
 const SLOW_RESPONSE_MS = 20_000
 
@@ -10,10 +11,6 @@ const requestSchema = z.object({
   model: z.string(),
   prompt: z.string().min(1),
   response_format: z.literal('b64_json'),
-})
-
-const createErrorBody = (type: string, message: string): object => ({
-  error: { type, message, param: null, code: null },
 })
 
 /** Serves the images protocol. A prompt with `[slow]` takes 20 s, and one with `[fail]` is a 500. */
@@ -26,7 +23,7 @@ export function createImagesRouter(): Router {
       return
     }
     if (input.prompt.includes('[fail]')) {
-      response.status(500).json(createErrorBody('server_error', 'The prompt contains [fail].'))
+      response.status(500).json(createErrorBody('server_error', 'the prompt contains [fail].'))
       return
     }
     if (input.prompt.includes('[slow]')) await setTimeout(SLOW_RESPONSE_MS)

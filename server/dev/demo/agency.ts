@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { subDays } from 'date-fns'
+import { millisecondsInDay } from 'date-fns/constants'
 import type { Context } from '../../src/context.js'
 import { getMonth, shiftMonth, type Month } from '../../src/lib/months.js'
 import { saveAgency } from '../../src/modules/agencies/service.js'
@@ -36,7 +37,7 @@ export type DemoAgency = {
 
 /** Returns `context` with its clock `days` in the past, to give demo records a history. */
 export function rewindClock(context: Context, days: number): Context {
-  const instant = new Date(context.clock.now().getTime() - days * 86_400_000)
+  const instant = new Date(context.clock.now().getTime() - days * millisecondsInDay)
   return { ...context, clock: { now: () => instant } }
 }
 
@@ -73,16 +74,18 @@ async function seedAccounts(context: Context, ownerId: string): Promise<void> {
   })
 }
 
+/** The largest earners are all active. */
+function getCreatorStatus(index: number): Creator['status'] {
+  if (index <= 40) return 'active'
+  if (index % 17 === 0) return 'inactive'
+  return index % 61 === 0 ? 'left' : 'active'
+}
+
 function seedCreators(context: Context): Promise<Creator[]> {
   const rows = Array.from({ length: CREATOR_COUNT }, (_, index) => ({
     ...createDemoPerson(index),
     agencyId: DEMO_AGENCY_ID,
-    status:
-      index > 40 && index % 17 === 0
-        ? ('inactive' as const)
-        : index > 40 && index % 61 === 0
-          ? ('left' as const)
-          : ('active' as const),
+    status: getCreatorStatus(index),
     bankLabel: `${BANK_NAMES[index % BANK_NAMES.length]} •••• ${1000 + ((index * 3571 + 3471) % 9000)}`,
     joinedAt: subDays(
       context.clock.now(),

@@ -19,14 +19,16 @@ type Upload = {
   isIncomplete?: boolean
 }
 
-const UPLOADS: Upload[] = Array.from({ length: 12 }, (_, index) => 11 - index).flatMap(
-  (monthsAgo) => [
-    ...(monthsAgo % 3 === 0 && monthsAgo < 6
-      ? [{ monthsAgo, delayHours: 9.2, isIncomplete: true }]
-      : []),
-    { monthsAgo, delayHours: 57.6 + ((monthsAgo * 7) % 11) * 1.1 },
-  ],
-)
+const REIMPORTED_MONTHS_AGO = [3, 0]
+
+function listUploads(monthsAgo: number): Upload[] {
+  const fullUpload = { monthsAgo, delayHours: 57.6 + ((monthsAgo * 7) % 11) * 1.1 }
+  const earlyUpload = { monthsAgo, delayHours: 9.2, isIncomplete: true }
+  return REIMPORTED_MONTHS_AGO.includes(monthsAgo) ? [earlyUpload, fullUpload] : [fullUpload]
+}
+
+/** Oldest first. */
+const UPLOADS = Array.from({ length: 12 }, (_, index) => 11 - index).flatMap(listUploads)
 
 function createCsv(agency: DemoAgency, month: Month, { monthsAgo, isIncomplete }: Upload): Buffer {
   const period = `${month}-01 ~ ${month}-${countDaysInMonth(month)}`

@@ -18,8 +18,12 @@ async function getPublishedCampaign({ db }: Context, title?: string): Promise<Ca
   return campaign
 }
 
-/** Without `handle`, picks a creator who may submit and has not yet. */
-async function pickCreator({ db }: Context, campaign: Campaign, handle?: string): Promise<Creator> {
+/** Without `handle`, selects a creator who may submit and has not yet. */
+async function selectCreator(
+  { db }: Context,
+  campaign: Campaign,
+  handle?: string,
+): Promise<Creator> {
   const submitterIds = db
     .select({ id: submissions.creatorId })
     .from(submissions)
@@ -53,7 +57,7 @@ export const campaignsPanel: Panel = {
       ],
       async run({ context, callPlatformApi }, { title, handle, contentUrl }) {
         const campaign = await getPublishedCampaign(context, title)
-        const creator = await pickCreator(context, campaign, handle)
+        const creator = await selectCreator(context, campaign, handle)
         await callPlatformApi('PUT', `/submissions/${randomUUID()}`, {
           campaignId: campaign.id,
           creatorId: creator.id,
