@@ -5,7 +5,6 @@ import { RowAvatar } from '@/components/features/creators/RowAvatar'
 import { Card } from '@/components/primitives/Card'
 import { CheckMark } from '@/components/primitives/CheckMark'
 import { Pressable } from '@/components/primitives/Pressable'
-import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { formatRelativeTime } from '@/lib/dates'
 import { formatRupiah } from '@/lib/format'
@@ -71,18 +70,4 @@ export function PendingWithdrawalCard({ withdrawal, onPress, selection, actions 
       {actions ? <View className="px-4 pb-4">{actions}</View> : null}
     </Card>
   )
-}
-
-export function PendingCardsSkeleton() {
-  return [0, 1, 2].map((index) => (
-    <Card key={index} className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="size-10 rounded-full bg-surfaceMuted" />
-        <Skeleton className="h-4 flex-1" />
-        <Skeleton className="h-4 w-24" />
-      </View>
-      <Skeleton className="h-3 w-1/2" />
-      <Skeleton className="h-11" />
-    </Card>
-  ))
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import type { BonusPreview } from '@/api/withdrawals'
+import { InsufficientBalanceNotice } from '@/components/features/common/InsufficientBalanceNotice'
 import { QueryContent } from '@/components/features/common/QueryContent'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { BonusPreviewCard } from '@/components/features/withdrawals/BonusPreviewCard'
 import { CreatorPayoutRow } from '@/components/features/withdrawals/CreatorPayoutRow'
-import { ShortfallNotice } from '@/components/features/withdrawals/ShortfallNotice'
 import { Button } from '@/components/primitives/Button'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { Notice } from '@/components/primitives/Notice'
@@ -29,7 +29,7 @@ function PaymentFooter({ month, preview }: { month: string; preview: BonusPrevie
   return (
     <>
       {shortfallIdr > 0 ? (
-        <ShortfallNotice shortfallIdr={shortfallIdr} />
+        <InsufficientBalanceNotice shortfallIdr={shortfallIdr} />
       ) : (
         <ValueRow
           label={t('withdrawals.bonuses.balanceAfter')}

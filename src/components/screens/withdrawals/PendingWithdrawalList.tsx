@@ -1,15 +1,14 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { PendingSummary, Withdrawal, WithdrawalWithNet } from '@/api/withdrawals'
+import { AvatarCardsSkeleton } from '@/components/features/common/AvatarCardsSkeleton'
+import { InsufficientBalanceNotice } from '@/components/features/common/InsufficientBalanceNotice'
 import { DecisionButtons } from '@/components/features/withdrawals/DecisionButtons'
-import {
-  PendingCardsSkeleton,
-  PendingWithdrawalCard,
-} from '@/components/features/withdrawals/PendingWithdrawalCard'
+import { PendingWithdrawalCard } from '@/components/features/withdrawals/PendingWithdrawalCard'
 import { RejectWithdrawalSheet } from '@/components/features/withdrawals/RejectWithdrawalSheet'
-import { ShortfallNotice } from '@/components/features/withdrawals/ShortfallNotice'
 import type { BatchSelection } from '@/components/features/withdrawals/useBatchSelection'
 import { EmptyState } from '@/components/primitives/EmptyState'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { PagedList } from '@/components/sections/PagedList'
 import type { ListQuery } from '@/hooks/useApiQuery'
 import { useApproveWithdrawal } from '@/hooks/withdrawals'
@@ -58,8 +57,21 @@ export function PendingWithdrawalList({ query, summary, selection }: Props) {
         layout="cards"
         getKey={({ id }) => id}
         renderItem={renderCard}
-        header={shortfallIdr > 0 && <ShortfallNotice shortfallIdr={shortfallIdr} isForAllPending />}
-        skeleton={<PendingCardsSkeleton />}
+        header={
+          shortfallIdr > 0 && (
+            <InsufficientBalanceNotice
+              shortfallIdr={shortfallIdr}
+              tone="warning"
+              message={t('withdrawals.pendingShortfall', { shortfallIdr })}
+            />
+          )
+        }
+        skeleton={
+          <AvatarCardsSkeleton>
+            <Skeleton className="h-3 w-1/2" />
+            <Skeleton className="h-11" />
+          </AvatarCardsSkeleton>
+        }
         empty={
           <EmptyState
             icon="check"

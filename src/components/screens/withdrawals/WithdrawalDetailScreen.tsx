@@ -1,12 +1,12 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { WithdrawalWithNet } from '@/api/withdrawals'
+import { InsufficientBalanceNotice } from '@/components/features/common/InsufficientBalanceNotice'
 import { QueryContent } from '@/components/features/common/QueryContent'
 import { CreatorWithdrawals } from '@/components/features/withdrawals/CreatorWithdrawals'
 import { DecisionButtons } from '@/components/features/withdrawals/DecisionButtons'
 import { describeAvailableNet } from '@/components/features/withdrawals/describe-available-net'
 import { RejectWithdrawalSheet } from '@/components/features/withdrawals/RejectWithdrawalSheet'
-import { ShortfallNotice } from '@/components/features/withdrawals/ShortfallNotice'
 import { WithdrawalSummary } from '@/components/features/withdrawals/WithdrawalSummary'
 import { WithdrawalTimeline } from '@/components/features/withdrawals/WithdrawalTimeline'
 import { Notice } from '@/components/primitives/Notice'
@@ -26,7 +26,7 @@ function DecisionFooter({ withdrawal }: { withdrawal: WithdrawalWithNet }) {
       {exceedsAvailableNet(withdrawal) ? (
         <Notice tone="accent" message={describeAvailableNet(withdrawal)} />
       ) : (
-        shortfallIdr > 0 && <ShortfallNotice shortfallIdr={shortfallIdr} />
+        shortfallIdr > 0 && <InsufficientBalanceNotice shortfallIdr={shortfallIdr} />
       )}
       <DecisionButtons
         withdrawal={withdrawal}
