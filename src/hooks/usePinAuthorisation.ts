@@ -6,13 +6,13 @@ import { sendPendingWrite } from '@/session/write-outcome'
 import { savePendingWrite, type PendingWrite } from '@/stores/pending-writes'
 import type { PinPrompt } from '@/stores/pin-prompt'
 
-const CHECK_INTERVAL_MS = 2000
+const RETRY_DELAY_MS = 2000
 
 type Attempt = { write: PendingWrite; pinToken: string }
 
 export type AuthorisationState =
   | { phase: 'entering'; error?: ApiError }
-  | { phase: 'sending' }
+  | { phase: 'sending'; attempt?: Attempt }
   | { phase: 'unknown'; attempt: Attempt }
 
 /** Verifies the PIN, sends the prompt's request, and repeats it under one key until it has an outcome. */
@@ -31,27 +31,37 @@ export function usePinAuthorisation(prompt: PinPrompt): {
         prompt.summary.title,
         prompt.onLateSuccess,
       )
-      setState(await sendAttempt(prompt, { write, pinToken }))
+      setState({ phase: 'sending', attempt: { write, pinToken } })
     } catch (error) {
       setState({ phase: 'entering', error: toApiError(error) })
     }
   }
 
   useEffect(() => {
-    if (state.phase !== 'unknown') return
-    const timeout = setTimeout(
-      () => void sendAttempt(prompt, state.attempt).then(setState),
-      CHECK_INTERVAL_MS,
+    if (state.phase === 'entering' || !state.attempt) return
+    const { attempt } = state
+    const controller = new AbortController()
+    const timer = setTimeout(
+      () => void sendAttempt(prompt, attempt, controller.signal).then(setState),
+      state.phase === 'unknown' ? RETRY_DELAY_MS : 0,
     )
-    return () => clearTimeout(timeout)
+    // A closed sheet cannot report the outcome. `watchPendingWrites` then does.
+    return () => {
+      clearTimeout(timer)
+      controller.abort()
+    }
   }, [prompt, state])
 
   return { state, submitPin }
 }
 
 /** Settles `prompt` if the outcome is final, and returns the next state. */
-async function sendAttempt(prompt: PinPrompt, attempt: Attempt): Promise<AuthorisationState> {
-  const outcome = await sendPendingWrite(attempt.write, attempt.pinToken)
+async function sendAttempt(
+  prompt: PinPrompt,
+  attempt: Attempt,
+  signal: AbortSignal,
+): Promise<AuthorisationState> {
+  const outcome = await sendPendingWrite(attempt.write, attempt.pinToken, signal)
   switch (outcome.status) {
     case 'unknown':
       return { phase: 'unknown', attempt }

@@ -7,9 +7,14 @@ import { sendRequest, type SendOptions } from '@/api/http'
 import { invalidateQueries } from '@/api/query-client'
 import type { ApiRequest } from '@/api/request'
 import { playHaptic } from '@/lib/haptics'
-import { showToast } from '@/lib/toast'
+import { hideToast, showToast } from '@/lib/toast'
 import { useConnectivityStore } from '@/stores/connectivity'
-import { closePinPrompt, openPinPrompt, type PinSummary } from '@/stores/pin-prompt'
+import {
+  closePinPrompt,
+  openPinPrompt,
+  usePinPromptStore,
+  type PinSummary,
+} from '@/stores/pin-prompt'
 
 export type WriteOptions<Input, Result> = {
   request: (input: Input) => ApiRequest<Result>
@@ -18,6 +23,7 @@ export type WriteOptions<Input, Result> = {
   /** An upload's progress callback and abort signal. */
   sendOptions?: (input: Input) => SendOptions
   successMessage?: (result: Result, input: Input) => string
+  /** Skipped once the component has unmounted, so that it cannot close another screen. */
   onSuccess?: (result: Result, input: Input) => void | Promise<void>
   /** Set if the caller shows `errorMessage` itself, as a sheet must. Otherwise errors are toasts. */
   showsErrorInline?: boolean
@@ -48,22 +54,22 @@ async function performWrite<Input, Result>(
   if (useConnectivityStore.getState().isOffline) throw new ApiError(0, 'offline')
   const request = options.request(input)
   const pinSummary = options.pin?.(input)
-  const handleLateSuccess = (result: Result): void => {
-    if (isMounted.current) void options.onSuccess?.(result, input)
-  }
-  if (pinSummary) Keyboard.dismiss()
-  try {
-    const result = await (pinSummary
-      ? openPinPrompt(request, pinSummary, handleLateSuccess)
-      : sendRequest(request, options.sendOptions?.(input)))
-    await options.onSuccess?.(result, input)
+  async function handleSuccess(result: Result): Promise<Result> {
+    if (isMounted.current) await options.onSuccess?.(result, input)
     return result
-  } finally {
-    if (pinSummary) closePinPrompt()
   }
+  if (!pinSummary) return handleSuccess(await sendRequest(request, options.sendOptions?.(input)))
+
+  // Two buttons can be pressed before the sheet covers them. The first keeps the sheet.
+  if (usePinPromptStore.getState().prompt) throw new ApiError(0, 'cancelled')
+  Keyboard.dismiss()
+  hideToast()
+  return openPinPrompt(request, pinSummary, handleSuccess)
+    .then(handleSuccess)
+    .finally(closePinPrompt)
 }
 
-/** Every write goes through this hook, which applies the offline lock, the PIN and error wording. */
+/** Every write goes through this hook, which applies the offline lock, the PIN and error messages. */
 export function useWrite<Input = void, Result = unknown>(
   options: WriteOptions<Input, Result>,
 ): Write<Input, Result> {

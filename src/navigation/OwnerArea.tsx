@@ -7,7 +7,7 @@ import { SheetsSuspendedContext } from '@/components/primitives/Sheet'
 import { SetPinScreen } from '@/components/screens/account/SetPinScreen'
 import { OwnerContext } from '@/hooks/account'
 import { useLiveUpdates } from '@/hooks/useLiveUpdates'
-import { useSessionUpkeep } from '@/hooks/useSessionUpkeep'
+import { useSessionSync } from '@/hooks/useSessionSync'
 import { usePinPromptStore } from '@/stores/pin-prompt'
 import { useIsSignedIn } from '@/stores/session'
 import { AppNavigator } from './AppNavigator'
@@ -24,7 +24,7 @@ export function OwnerArea({ owner }: Props) {
   const isUsable = isSignedIn && owner.hasPin
   const [hasBeenUsable, setHasBeenUsable] = useState(false)
   if (isUsable && !hasBeenUsable) setHasBeenUsable(true)
-  useSessionUpkeep(owner.id)
+  useSessionSync(owner.id)
   useLiveUpdates()
 
   useEffect(() => {

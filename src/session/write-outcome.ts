@@ -7,6 +7,7 @@ import { listPendingWrites, removePendingWrite, type PendingWrite } from '@/stor
 
 /** The server's 2 minutes, plus a margin. Until then, a delayed request could still be applied. */
 const PIN_TOKEN_LIFETIME_MS = 130_000
+const CHECK_INTERVAL_MS = 10_000
 
 export type WriteOutcome =
   | { status: 'succeeded'; result: unknown }
@@ -16,30 +17,32 @@ export type WriteOutcome =
 
 /**
  * Sends `write` under its idempotency key. Without `pinToken` it can only read the stored outcome.
- * The write stays pending for as long as its outcome is unknown.
+ * The write stays pending for as long as its outcome is unknown. Abort `signal` once the caller can
+ * no longer report the outcome, which leaves the write pending for the next check.
  */
 export async function sendPendingWrite(
   write: PendingWrite,
   pinToken?: string,
+  signal?: AbortSignal,
 ): Promise<WriteOutcome> {
   const headers = {
     'Idempotency-Key': write.idempotencyKey,
     ...(pinToken && { 'X-Pin-Token': pinToken }),
   }
-  const isTokenSpent =
-    pinToken !== undefined || Date.now() - write.authorisedAt > PIN_TOKEN_LIFETIME_MS
-  const outcome = await sendRequest(write.request, { headers }).then(
+  // Without a token, `pin_required` is final only once the earlier token has expired.
+  const isFinal = pinToken !== undefined || Date.now() - write.authorisedAt > PIN_TOKEN_LIFETIME_MS
+  const outcome = await sendRequest(write.request, { headers, signal }).then(
     (result): WriteOutcome => ({ status: 'succeeded', result }),
-    (error: unknown) => classifyFailure(toApiError(error), isTokenSpent),
+    (error: unknown) => classifyFailure(toApiError(error), isFinal),
   )
   if (outcome.status !== 'unknown') removePendingWrite(write)
   return outcome
 }
 
-function classifyFailure(error: ApiError, isTokenSpent: boolean): WriteOutcome {
+function classifyFailure(error: ApiError, isFinal: boolean): WriteOutcome {
   // These statuses come before the server looks the key up, so they say nothing about the write.
   if (!error.isRefusal || [401, 408, 429].includes(error.status)) return { status: 'unknown' }
-  if (error.code === 'pin_required') return { status: isTokenSpent ? 'notApplied' : 'unknown' }
+  if (error.code === 'pin_required') return { status: isFinal ? 'notApplied' : 'unknown' }
   return { status: 'refused', error }
 }
 
@@ -52,12 +55,29 @@ function describeOutcome(title: string, outcome: WriteOutcome): ToastOptions {
 }
 
 /** Asks the server about each pending write and tells the owner the outcomes. It resubmits nothing. */
-export async function checkPendingWrites(): Promise<void> {
+export async function checkPendingWrites(signal?: AbortSignal): Promise<void> {
   for (const write of listPendingWrites()) {
-    const outcome = await sendPendingWrite(write)
+    const outcome = await sendPendingWrite(write, undefined, signal)
     if (outcome.status === 'unknown') continue
     if (outcome.status === 'succeeded') write.onLateSuccess?.(outcome.result)
     showToast(describeOutcome(write.title, outcome))
     void invalidateQueries()
+  }
+}
+
+/** Repeats `checkPendingWrites`, never two at once, until the returned function is called. */
+export function watchPendingWrites(): () => void {
+  const controller = new AbortController()
+  let timer: ReturnType<typeof setTimeout> | undefined
+
+  async function runCheck(): Promise<void> {
+    await checkPendingWrites(controller.signal)
+    if (!controller.signal.aborted) timer = setTimeout(runCheck, CHECK_INTERVAL_MS)
+  }
+
+  void runCheck()
+  return () => {
+    controller.abort()
+    clearTimeout(timer)
   }
 }

@@ -1,5 +1,5 @@
 import { http } from '@/api/http'
-import { checkPendingWrites, sendPendingWrite } from '@/session/write-outcome'
+import { checkPendingWrites, sendPendingWrite, watchPendingWrites } from '@/session/write-outcome'
 import { listPendingWrites, savePendingWrite, usePendingWritesStore } from '@/stores/pending-writes'
 import { useSessionStore } from '@/stores/session'
 import { InMemoryApi, Refusal } from '../../dev/in-memory-api'
@@ -15,7 +15,7 @@ beforeEach(() => {
   useSessionStore.setState({ owner: { id: 'owner-1' } })
 })
 
-function refuseWith(status, code) {
+function setRefusal(status, code) {
   api.on('put', '/bonus-levels', () => {
     throw new Refusal(status, code)
   })
@@ -42,7 +42,7 @@ test('after a success, the same request gets a new key', async () => {
 })
 
 test('a refusal is a known outcome', async () => {
-  refuseWith(409, 'insufficient_balance')
+  setRefusal(409, 'insufficient_balance')
   await sendWrite()
   expect(listPendingWrites()).toEqual([])
 })
@@ -64,7 +64,7 @@ test.each([
   [60_000, 'unknown'],
   [180_000, 'notApplied'],
 ])('a write that the server has not seen after %d ms is %s', async (ageMs, expectedStatus) => {
-  refuseWith(403, 'pin_required')
+  setRefusal(403, 'pin_required')
   const write = await savePendingWrite(REQUEST, 'Save')
   expect((await sendPendingWrite({ ...write, authorisedAt: Date.now() - ageMs })).status).toBe(
     expectedStatus,
@@ -76,4 +76,24 @@ test("another owner's pending writes are not checked", async () => {
   useSessionStore.setState({ owner: { id: 'owner-2' } })
   await checkPendingWrites()
   expect(api.requests).toEqual([])
+})
+
+test('a slow check is not repeated, so a success is reported once', async () => {
+  jest.useFakeTimers()
+  api.on('put', '/bonus-levels', () => new Promise((resolve) => setTimeout(resolve, 12_000, {})))
+  const onLateSuccess = jest.fn()
+  await savePendingWrite(REQUEST, 'Save', onLateSuccess)
+  const stopWatching = watchPendingWrites()
+  await jest.advanceTimersByTimeAsync(30_000)
+  stopWatching()
+  jest.useRealTimers()
+  expect(onLateSuccess).toHaveBeenCalledTimes(1)
+})
+
+test('a check that is stopped before its response leaves the write pending', async () => {
+  const controller = new AbortController()
+  api.on('put', '/bonus-levels', () => controller.abort())
+  await savePendingWrite(REQUEST, 'Save')
+  await checkPendingWrites(controller.signal)
+  expect(listPendingWrites()).toHaveLength(1)
 })

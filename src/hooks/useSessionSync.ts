@@ -3,15 +3,13 @@ import { useEffect } from 'react'
 import { accountApi } from '@/api/account'
 import { createQueryOptions } from '@/api/query-client'
 import { persistCache } from '@/session/cache-persistence'
-import { checkPendingWrites } from '@/session/write-outcome'
+import { watchPendingWrites } from '@/session/write-outcome'
 import { useIsOffline } from '@/stores/connectivity'
 import { usePinPromptStore } from '@/stores/pin-prompt'
 import { useIsSignedIn, useSessionStore } from '@/stores/session'
 
-const PENDING_WRITE_CHECK_INTERVAL_MS = 10_000
-
 /** While `ownerId` is signed in: persists the cache, refreshes the owner, checks pending writes. */
-export function useSessionUpkeep(ownerId: string): void {
+export function useSessionSync(ownerId: string): void {
   const isSignedIn = useIsSignedIn()
   const isOffline = useIsOffline()
   const isPinPromptOpen = usePinPromptStore((state) => state.prompt !== null)
@@ -27,9 +25,6 @@ export function useSessionUpkeep(ownerId: string): void {
   }, [owner, isFetchedAfterMount])
 
   useEffect(() => {
-    if (!isSignedIn || isOffline || isPinPromptOpen) return
-    void checkPendingWrites()
-    const interval = setInterval(checkPendingWrites, PENDING_WRITE_CHECK_INTERVAL_MS)
-    return () => clearInterval(interval)
+    if (isSignedIn && !isOffline && !isPinPromptOpen) return watchPendingWrites()
   }, [isSignedIn, isOffline, isPinPromptOpen])
 }
