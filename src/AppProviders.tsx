@@ -1,5 +1,6 @@
 import '@/tokens/global.css'
 import { QueryClientProvider } from '@tanstack/react-query'
+import { NavigationBar } from 'expo-navigation-bar'
 import { StatusBar } from 'expo-status-bar'
 import { colorScheme as nativeColorScheme } from 'nativewind'
 import { useEffect, type ReactNode } from 'react'
@@ -22,6 +23,7 @@ export function AppProviders({ services, children }: Props) {
   const language = usePreferencesStore((state) => state.language)
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const colorScheme = theme === 'system' ? systemScheme : theme
+  const barIconStyle = colorScheme === 'dark' ? 'light' : 'dark'
 
   // This makes the keyboard and the system's pickers follow the chosen theme too.
   useEffect(() => nativeColorScheme.set(theme), [theme])
@@ -36,7 +38,9 @@ export function AppProviders({ services, children }: Props) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ColorSchemeContext value={colorScheme}>
-                <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+                <StatusBar style={barIconStyle} />
+                {/* React Native colours Android's navigation buttons only at launch. */}
+                <NavigationBar style={barIconStyle} />
                 <ThemeScope>
                   {children}
                   <ToastHost />

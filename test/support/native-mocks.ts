@@ -12,6 +12,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
+jest.mock('expo-navigation-bar', () => ({ NavigationBar: () => null }))
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }))
 
 // No style sheet is compiled under Jest, and NativeWind refuses to set a scheme without one.

@@ -1,11 +1,15 @@
 import { View } from 'react-native'
 import { useKeyboardState } from 'react-native-keyboard-controller'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
-import type { ToastOptions } from '@/lib/toast'
+import { hideToast, useToastFooterStore, type ToastOptions } from '@/lib/toast'
 import { Icon, type IconName } from './Icon'
 import { Pressable } from './Pressable'
 import { Text } from './Text'
+
+const BOTTOM_MARGIN = 12
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const
 
 const ICONS: Record<ToastOptions['tone'], IconName> = {
   success: 'check-circle',
@@ -28,7 +32,7 @@ function ToastMessage({ tone, message, action }: ToastOptions) {
           label={action.label}
           className="min-h-touch min-w-touch justify-center"
           onPress={() => {
-            Toast.hide()
+            hideToast()
             action.onPress()
           }}
         >
@@ -45,23 +49,26 @@ const TOAST_CONFIG: ToastConfig = {
   message: ({ props, isVisible }) => isVisible && <ToastMessage {...props} />,
 }
 
-/** Toasts appear above a screen's footer, clear of its header and its main button. */
+/** Toasts appear above the keyboard and the visible screen's footer. */
 export function ToastHost() {
   const insets = useSafeAreaInsets()
+  const isMotionReduced = useReducedMotion()
+  const footerHeight = useToastFooterStore((state) => state.footer?.height ?? 0)
   // The library avoids the keyboard only on iOS, and not the footer above it.
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0))
   return (
     <View
       pointerEvents="box-none"
       className="absolute inset-x-0 top-0"
-      style={{ bottom: Math.max(keyboardHeight, insets.bottom) }}
+      style={{ bottom: Math.max(keyboardHeight, insets.bottom) + footerHeight }}
     >
       {/* Without `type`, an empty default toast is mounted for screen readers to find. */}
       <Toast
         type="message"
         config={TOAST_CONFIG}
         position="bottom"
-        bottomOffset={96}
+        bottomOffset={BOTTOM_MARGIN}
+        animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
         avoidKeyboard={false}
       />
     </View>

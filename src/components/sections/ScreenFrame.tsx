@@ -2,7 +2,6 @@ import { DrawerActions, useIsFocused, useNavigation } from '@react-navigation/na
 import { useContext, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard, View } from 'react-native'
-import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { QueryState } from '@/components/features/common/QueryContent'
 import { StatusStrips } from '@/components/features/common/StatusStrips'
@@ -10,6 +9,7 @@ import { IconButton } from '@/components/primitives/IconButton'
 import { SheetsSuspendedContext } from '@/components/primitives/Sheet'
 import { Text } from '@/components/primitives/Text'
 import { useIsTextLarge } from '@/components/primitives/useIsTextLarge'
+import { ScreenFooter } from './ScreenFooter'
 
 function NavigationButton() {
   const { t } = useTranslation()
@@ -71,17 +71,7 @@ export function ScreenFrame({
         <StatusStrips query={query} />
         <View className="flex-1">{children}</View>
         {footer ? (
-          <KeyboardStickyView offset={{ opened: insets.bottom }}>
-            <View
-              className="gap-2 border-t border-border bg-background px-4 pt-3"
-              style={{ paddingBottom: insets.bottom + 12 }}
-              onLayout={({ nativeEvent }) =>
-                onFooterHeightChange?.(nativeEvent.layout.height - insets.bottom)
-              }
-            >
-              {footer}
-            </View>
-          </KeyboardStickyView>
+          <ScreenFooter onHeightChange={onFooterHeightChange}>{footer}</ScreenFooter>
         ) : null}
       </View>
     </SheetsSuspendedContext>
