@@ -37,12 +37,24 @@ test('acceptance 9: the reminder appears on the 6th', async ({ app, page, backen
   await expect(app.getText("Import last month's report.")).toBeVisible()
 })
 
-test('swiping the chart changes its tab', async ({ app, page, demoOwner }) => {
-  await app.openAs(demoOwner)
-  await app
-    .getButton(/^\w+ \d{4}, Rp/)
-    .first()
-    .hover()
-  await page.mouse.wheel(330, 0)
-  await expect(page.getByRole('tab', { name: 'Diamonds' })).toHaveAttribute('aria-selected', 'true')
+test('a swipe or a tap on the chart selects the month under the finger', async ({
+  app,
+  page,
+  backend,
+}) => {
+  const account = await backend.createAgency()
+  await backend.importReport(account, '2025-12', 'handle,diamonds,hours\ndinda,100,1')
+  await app.openAs(account)
+  const chart = page.getByRole('slider', { name: 'Royalty' })
+  await chart.hover({ position: { x: 310, y: 40 } })
+  const { x, y, width } = (await chart.boundingBox())!
+  const columnWidth = width / 12
+
+  await page.mouse.down()
+  await page.mouse.move(x + columnWidth * 2.5, y + 40, { steps: 10 })
+  await page.mouse.up()
+  await expect(app.getText('Mar 2025')).toBeVisible()
+
+  await chart.click({ position: { x: columnWidth * 7.5, y: 40 } })
+  await expect(app.getText('Aug 2025')).toBeVisible()
 })

@@ -1,7 +1,7 @@
 import * as Haptics from 'expo-haptics'
 
 const PLAYERS = {
-  key: () => Haptics.selectionAsync(),
+  selection: () => Haptics.selectionAsync(),
   success: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
   error: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
 }

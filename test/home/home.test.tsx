@@ -29,10 +29,14 @@ function createApi(months = [DECEMBER, NOVEMBER]) {
   })
 }
 
-test("tapping a bar shows that month's value", async () => {
+test.each([
+  ['decrement', 'November 2026, Rp 6.000.000'],
+  ['increment', 'December 2026, Rp 7.500.000'],
+])("a screen reader's %s on the latest month selects %s", async (actionName, expectedText) => {
   await renderApp({ api: createApi() })
-  await pressButton(/^November 2026/)
-  expect(screen.getByText('Rp 6.000.000')).toBeOnTheScreen()
+  const chart = await screen.findByRole('adjustable', { name: 'Royalty' })
+  fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } })
+  expect(chart).toHaveAccessibilityValue({ text: expectedText })
 })
 
 test('the chart tells screen readers its highest month', async () => {
@@ -53,6 +57,8 @@ test('privacy mode leaves no amount in any text or label', async () => {
   expect([
     ...screen.queryAllByText(/Rp \d/, options),
     ...screen.queryAllByLabelText(/Rp \d/, options),
+    ...screen.queryAllByHintText(/Rp \d/, options),
+    ...screen.queryAllByRole('adjustable', { value: { text: /Rp \d/ } }),
   ]).toEqual([])
 })
 

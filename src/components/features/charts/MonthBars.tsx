@@ -1,33 +1,46 @@
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { BarChart } from 'react-native-gifted-charts'
-import { Pressable } from '@/components/primitives/Pressable'
 import { Text } from '@/components/primitives/Text'
 import { formatMonth } from '@/lib/dates'
 import { useColors } from '@/tokens/theme'
+import { ColumnSlider } from './ColumnSlider'
 
-export const BARS_HEIGHT = 76
+const BARS_HEIGHT = 76
 const BAR_GAP = 6
-/** A month with nothing to show keeps a sliver, so that the axis has no holes. */
+/** The screen's and the card's padding, and the card's border, on both sides. */
+const HORIZONTAL_INSET = 66
+/** The height of a bar whose value is 0, as a fraction of the highest, so that it stays visible. */
 const MIN_BAR_FRACTION = 0.03
 
-export type Bar = { month: string; value: number; valueText: string }
+export type Bar = { month: string; value: number; valueText: string; note?: string }
 
 type Props = {
+  label: string
+  hint: string
   bars: Bar[]
-  width: number
-  selectedMonth: string | undefined
-  onSelect: (month: string) => void
+  selectedIndex: number
+  onSelect: (index: number) => void
 }
 
-export function MonthBars({ bars, width, selectedMonth, onSelect }: Props) {
+const describeBar = (bar: Bar | undefined): string =>
+  bar ? [formatMonth(bar.month), bar.valueText, bar.note].filter(Boolean).join(', ') : ''
+
+export function MonthBars({ bars, ...sliderProps }: Props) {
+  const { selectedIndex } = sliderProps
   const colors = useColors()
+  const width = useWindowDimensions().width - HORIZONTAL_INSET
   const maxValue = Math.max(1, ...bars.map((bar) => bar.value))
-  const data = bars.map(({ month, value }) => ({
+  const data = bars.map(({ value }, index) => ({
     value: Math.max(value / maxValue, MIN_BAR_FRACTION) * 100,
-    frontColor: month === selectedMonth ? colors.accent : colors.border,
+    frontColor: index === selectedIndex ? colors.accent : colors.border,
   }))
   return (
-    <View style={{ width }}>
+    <ColumnSlider
+      width={width}
+      columnCount={bars.length}
+      valueText={describeBar(bars[selectedIndex])}
+      {...sliderProps}
+    >
       <View
         aria-hidden
         pointerEvents="none"
@@ -56,23 +69,18 @@ export function MonthBars({ bars, width, selectedMonth, onSelect }: Props) {
           animationDuration={0}
         />
       </View>
-      {/* A whole column is the target, because a short bar is too small to tap. */}
-      <View className="flex-row">
-        {bars.map(({ month, valueText }) => (
-          <Pressable
+      <View aria-hidden className="flex-row" style={{ paddingTop: BARS_HEIGHT + 4 }}>
+        {bars.map(({ month }, index) => (
+          <Text
             key={month}
-            label={`${formatMonth(month)}, ${valueText}`}
-            aria-selected={month === selectedMonth}
-            onPress={() => onSelect(month)}
-            className="flex-1 items-center"
+            variant="badge"
+            color={index === selectedIndex ? 'text' : 'textSecondary'}
+            className="flex-1 text-center"
           >
-            <View style={{ height: BARS_HEIGHT + 4 }} />
-            <Text variant="badge" color={month === selectedMonth ? 'text' : 'textSecondary'}>
-              {formatMonth(month, 'initial')}
-            </Text>
-          </Pressable>
+            {formatMonth(month, 'initial')}
+          </Text>
         ))}
       </View>
-    </View>
+    </ColumnSlider>
   )
 }

@@ -25,7 +25,7 @@ export function PinPad({ onComplete, isBusy, errorMessage }: Props) {
 
   const changePin = useCallback(
     (newPin: string) => {
-      playHaptic('key')
+      playHaptic('selection')
       const isComplete = newPin.length === PIN_LENGTH
       pin.current = isComplete ? '' : newPin
       setDigitCount(pin.current.length)
