@@ -3,10 +3,11 @@
 
 export const MASKED_RUPIAH = 'Rp •••••'
 
+/** A unit's `minimum` is the first value that the next smaller unit would round to `1.000`. */
 const COMPACT_UNITS = [
-  { size: 1e12, suffix: 'T' },
-  { size: 1e9, suffix: 'M' },
-  { size: 1e6, suffix: 'jt' },
+  { size: 1e12, minimum: 999.95e9, suffix: 'T' },
+  { size: 1e9, minimum: 999.95e6, suffix: 'M' },
+  { size: 1e6, minimum: 1e6, suffix: 'jt' },
 ]
 
 const getSign = (value: number): string => (value < 0 ? '−' : '')
@@ -32,7 +33,7 @@ export function formatSignedRupiah(amountIdr: number): string {
 
 /** `126189000` gives `126,2 jt`. Values under a million are written in full. */
 export function formatCompactInteger(value: number): string {
-  const unit = COMPACT_UNITS.find(({ size }) => Math.abs(value) >= size)
+  const unit = COMPACT_UNITS.find(({ minimum }) => Math.abs(value) >= minimum)
   if (!unit) return formatInteger(value)
   return `${formatDecimal(Math.round((value / unit.size) * 10) / 10)} ${unit.suffix}`
 }

@@ -29,6 +29,8 @@ test('a formatted amount keeps every digit', () => {
 test.each([
   [999_999, 'Rp 999.999'],
   [126_189_000, 'Rp 126,2 jt'],
+  [999_949_999, 'Rp 999,9 jt'],
+  [999_950_000, 'Rp 1 M'],
   [2_000_000_000, 'Rp 2 M'],
 ])('%d rupiah is %s in compact form', (amountIdr, expectedText) => {
   expect(formatCompactRupiah(amountIdr)).toBe(expectedText)

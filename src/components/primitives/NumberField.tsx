@@ -10,10 +10,14 @@ export type NumberFieldProps = Omit<TextFieldProps, 'value' | 'onChange' | 'onCh
   isRupiah?: boolean
 }
 
-/** Reads the digits of `text`. A pasted `1.250.000,00` has a decimal part, which is not rupiah. */
+/**
+ * Reads the digits of `text`, without the decimals of a pasted `1.250.000,00`, `1,250,000.00` or
+ * `1250000.00`. `1.250.00` is what a backspace leaves of `1.250.000`, so it keeps every digit.
+ */
 function parseInteger(text: string): number | null {
   const digits = text
     .replace(/,\d{1,2}\s*$/, '')
+    .replace(/(\d{4}|,\d{3})\.\d{1,2}\s*$/, '$1')
     .replace(/\D/g, '')
     .slice(0, MAX_DIGIT_COUNT)
   return digits ? Number(digits) : null
