@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import { notificationsApi, type InboxFilter, type InboxItem } from '@/api/notifications'
+import { createQueryOptions, queryClient } from '@/api/query-client'
 import { useApiList, useApiQuery, type ListQuery } from './useApiQuery'
 import { useWrite, type Write } from './useWrite'
 
@@ -11,6 +12,12 @@ export function useInbox(filter: InboxFilter): ListQuery<InboxItem> {
 
 export function useInboxItem(id: string): UseQueryResult<InboxItem> {
   return useApiQuery(notificationsApi.getItem(id))
+}
+
+/** A list's item has its full text, so its own screen opens at once, also offline. */
+export function cacheInboxItem(item: InboxItem, updatedAt: number): void {
+  const { queryKey } = createQueryOptions(notificationsApi.getItem(item.id))
+  queryClient.setQueryData(queryKey, item, { updatedAt })
 }
 
 /** A failure is not shown: the item just stays unread, and its record opens regardless. */

@@ -9,7 +9,7 @@ import { ChipGroup } from '@/components/primitives/ChipGroup'
 import { EmptyState } from '@/components/primitives/EmptyState'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
-import { useInbox, useMarkAllRead, useMarkRead } from '@/hooks/notifications'
+import { cacheInboxItem, useInbox, useMarkAllRead, useMarkRead } from '@/hooks/notifications'
 import { formatDayLabel } from '@/lib/dates'
 import { openTargetRoute } from '@/navigation/target-route'
 
@@ -22,6 +22,7 @@ export function InboxScreen() {
   const hasUnreadItems = (useInbox('unread').data ?? []).length > 0
 
   function openItem(item: InboxItem): void {
+    cacheInboxItem(item, inbox.dataUpdatedAt)
     openTargetRoute(item.targetRoute, item.id)
     if (!item.read) markRead.submit(item.id)
   }
