@@ -1,7 +1,7 @@
 import { AuditLogScreen } from '@/components/screens/account/AuditLogScreen'
 import { ChangePinScreen } from '@/components/screens/account/ChangePinScreen'
-import { HomeScreen } from '@/components/screens/home/HomeScreen'
 import { PreferencesScreen } from '@/components/screens/account/PreferencesScreen'
+import { HomeScreen } from '@/components/screens/home/HomeScreen'
 import type { RouteDefinition } from '@/navigation/types'
 
 export type AccountParams = {

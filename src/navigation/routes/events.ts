@@ -4,8 +4,6 @@ import { EventDetailScreen } from '@/components/screens/events/EventDetailScreen
 import { EventRankingScreen } from '@/components/screens/events/EventRankingScreen'
 import { EventsScreen } from '@/components/screens/events/EventsScreen'
 import { NewEventScreen } from '@/components/screens/events/NewEventScreen'
-import { InboxScreen } from '@/components/screens/notifications/InboxScreen'
-import { NotificationDetailScreen } from '@/components/screens/notifications/NotificationDetailScreen'
 import type { RouteDefinition } from '@/navigation/types'
 
 export type EventsParams = {
@@ -14,8 +12,6 @@ export type EventsParams = {
   EventDetail: { id: string }
   EditEvent: { id: string }
   EventRanking: { id: string }
-  Notifications: undefined
-  NotificationDetail: { id: string }
 }
 
 export const eventsRoutes: RouteDefinition[] = [
@@ -24,6 +20,4 @@ export const eventsRoutes: RouteDefinition[] = [
   { name: 'EventDetail', path: 'events/:id', component: EventDetailScreen },
   { name: 'EditEvent', path: 'events/:id/edit', component: EditEventScreen },
   { name: 'EventRanking', path: 'events/:id/ranking', component: EventRankingScreen },
-  { name: 'Notifications', path: 'notifications', component: InboxScreen },
-  { name: 'NotificationDetail', path: 'notifications/:id', component: NotificationDetailScreen },
 ]

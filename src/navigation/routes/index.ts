@@ -1,7 +1,9 @@
 import { accountRoutes, type AccountParams } from './account'
+import { assistantRoutes, type AssistantParams } from './assistant'
 import { campaignsRoutes, type CampaignsParams } from './campaigns'
 import { eventsRoutes, type EventsParams } from './events'
 import { insightsRoutes, type InsightsParams } from './insights'
+import { notificationsRoutes, type NotificationsParams } from './notifications'
 import { promotionsRoutes, type PromotionsParams } from './promotions'
 import { recapsRoutes, type RecapsParams } from './recaps'
 import { recruitingRoutes, type RecruitingParams } from './recruiting'
@@ -10,9 +12,11 @@ import { walletRoutes, type WalletParams } from './wallet'
 import { withdrawalsRoutes, type WithdrawalsParams } from './withdrawals'
 
 export type RouteParams = AccountParams &
+  AssistantParams &
   CampaignsParams &
   EventsParams &
   InsightsParams &
+  NotificationsParams &
   PromotionsParams &
   RecapsParams &
   RecruitingParams &
@@ -22,9 +26,11 @@ export type RouteParams = AccountParams &
 
 export const routes = [
   ...accountRoutes,
+  ...assistantRoutes,
   ...campaignsRoutes,
   ...eventsRoutes,
   ...insightsRoutes,
+  ...notificationsRoutes,
   ...promotionsRoutes,
   ...recapsRoutes,
   ...recruitingRoutes,
