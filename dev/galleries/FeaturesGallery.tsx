@@ -3,7 +3,6 @@ import { MonthBarChart } from '@/components/features/charts/MonthBarChart'
 import { BalanceCard } from '@/components/features/common/BalanceCard'
 import { QueryContent } from '@/components/features/common/QueryContent'
 import { StatusStrips } from '@/components/features/common/StatusStrips'
-import { WriteButton } from '@/components/features/common/WriteButton'
 import { PinPad } from '@/components/features/pin/PinPad'
 import { shiftMonth } from '@/lib/dates'
 
@@ -27,19 +26,7 @@ const FAILED_QUERY = {
 export function FeaturesGallery() {
   return (
     <>
-      <BalanceCard
-        balanceIdr={84_250_000}
-        caption="Owed to creators Rp 61.400.000"
-        actions={
-          <WriteButton
-            label="Top up"
-            icon="plus"
-            variant="solidOnInverse"
-            onPress={ignoreEvent}
-            className="grow"
-          />
-        }
-      />
+      <BalanceCard balanceIdr={84_250_000} caption="Owed to creators Rp 61.400.000" />
       <MonthBarChart months={MONTHS} />
       <PinPad onComplete={ignoreEvent} isBusy={false} errorMessage="Wrong PIN. 3 tries left." />
       <StatusStrips query={{ ...FAILED_QUERY, dataUpdatedAt: Date.UTC(2026, 11, 31) }} />

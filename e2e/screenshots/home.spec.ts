@@ -11,6 +11,13 @@ test('home-private', async ({ app, page, demoOwner }) => {
   await saveScreenshot(page, 'home-scrolled')
 })
 
+test('home-hours', async ({ app, page, demoOwner }) => {
+  await app.openAs(demoOwner)
+  await page.getByRole('tab', { name: 'Hours' }).click()
+  await page.getByRole('slider', { name: 'Hours' }).click({ position: { x: 120, y: 40 } })
+  await saveScreenshot(page, 'home-hours')
+})
+
 test('home-long', async ({ app, page, backend }) => {
   const account = await backend.createAgency({
     balanceIdr: 999_999_999_999,

@@ -3,12 +3,14 @@ import { captureScreen, saveScreenshot } from '../support/screenshots'
 
 captureScreen('inbox', '/notifications')
 
-test('news', async ({ app, page, backend, demoOwner }) => {
-  const { items } = await backend.callAsOwner(demoOwner, 'GET', '/notifications')
-  const news = items.find((item: { title: string }) => item.title.startsWith('Payouts'))
-  await app.openAs(demoOwner, news.targetRoute)
-  await saveScreenshot(page, 'news')
-})
+captureScreen(
+  'news',
+  async (backend, demoOwner) => {
+    const { items } = await backend.callAsOwner(demoOwner, 'GET', '/notifications')
+    return items.find((item: { title: string }) => item.title.startsWith('Payouts')).targetRoute
+  },
+  { hasNoEmptyState: true },
+)
 
 test('push', async ({ app, page, backend }) => {
   const account = await backend.createAgency()

@@ -1,6 +1,6 @@
 import type { Account, Backend } from '../support/backend'
 import { test } from '../support/fixtures'
-import { captureScreen, saveScreenshot } from '../support/screenshots'
+import { captureScreen, captureVariants, saveScreenshot } from '../support/screenshots'
 
 async function listTransactionPaths(
   backend: Backend,
@@ -24,6 +24,24 @@ captureScreen(
     hasNoEmptyState: true,
   },
 )
+
+captureVariants('top-up-wrong-pin', async (app, preferences, backend) => {
+  await app.openAs(await backend.createAgency(), '/wallet/top-up?amountIdr=500000000', preferences)
+  await app.getButton(/^(Continue to payment|Lanjut ke pembayaran)$/).click()
+  await app.enterPin('000000')
+})
+
+test('top-up-invalid', async ({ app, page, backend, demoOwner }) => {
+  await app.openAs(demoOwner, '/wallet/top-up?amountIdr=999999999999')
+  await app.getButton('Continue to payment').click()
+  await saveScreenshot(page, 'top-up-invalid')
+  await page.route(`${backend.addresses.apiUrl}/wallet/topup`, (route) =>
+    route.fulfill({ status: 409, json: { code: 'amount_too_large' } }),
+  )
+  await app.getField('Amount').fill('500000')
+  await app.confirmWithPin('Continue to payment')
+  await saveScreenshot(page, 'top-up-refused')
+})
 
 test('wallet-private', async ({ app, page, demoOwner }) => {
   await app.openAs(demoOwner, '/wallet', { isPrivacyModeOn: true })
@@ -53,6 +71,7 @@ test('top-up-pending', async ({ app, page, backend }) => {
   })
   await app.openAs(account, `/transactions/${id}`)
   await saveScreenshot(page, 'top-up-pending')
+  await page.setViewportSize({ width: 320, height: 844 })
   await app.open('/wallet')
   await saveScreenshot(page, 'wallet-pending-long')
   await page.goto(checkoutUrl)

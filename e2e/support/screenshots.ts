@@ -3,6 +3,16 @@ import type { AppDriver } from './app-driver'
 import type { Account, Backend } from './backend'
 import { expect, test } from './fixtures'
 
+const VARIANTS = [
+  { state: 'full', preferences: {}, viewport: { width: 390, height: 844 } },
+  { state: 'dark', preferences: { theme: 'dark' }, viewport: { width: 390, height: 844 } },
+  {
+    state: 'indonesian-320',
+    preferences: { language: 'id' },
+    viewport: { width: 320, height: 568 },
+  },
+]
+
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await expect(page.getByRole('heading').or(page.getByRole('menu')).first()).toBeVisible()
   await expect(page.getByRole('progressbar', { name: /^(Loading|Memuat)$/ })).toHaveCount(0)
@@ -30,6 +40,25 @@ async function captureLoading(
   await expect(app.page.getByRole('heading').first()).toBeVisible()
   await app.page.screenshot({ path: `screenshots/${name}-loading.png` })
   await app.page.unrouteAll({ behavior: 'ignoreErrors' })
+}
+
+/** Runs `openScreen` once in each of the states full, dark and indonesian-320, and captures it. */
+export function captureVariants(
+  name: string,
+  openScreen: (
+    app: AppDriver,
+    preferences: object,
+    backend: Backend,
+    demoOwner: Account,
+  ) => Promise<void>,
+): void {
+  test(name, async ({ app, page, backend, demoOwner }) => {
+    for (const { state, preferences, viewport } of VARIANTS) {
+      await page.setViewportSize(viewport)
+      await openScreen(app, preferences, backend, demoOwner)
+      await saveScreenshot(page, `${name}-${state}`)
+    }
+  })
 }
 
 /**

@@ -2,7 +2,7 @@ import { View, type ViewProps } from 'react-native'
 
 const VARIANT_CLASSES = {
   padded: 'border border-border bg-surface p-4',
-  /** For rows, which bring their own vertical padding. */
+  /** For rows, which have their own vertical padding. */
   rows: 'border border-border bg-surface px-4',
   flush: 'overflow-hidden border border-border bg-surface',
   inverse: 'bg-inverseSurface p-4',

@@ -3,9 +3,9 @@ import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { Chip } from './Chip'
 import type { ChoiceProps } from './option'
 
-type Props<Value> = ChoiceProps<Value> & { label: string; layout?: 'scroll' | 'wrap' }
+type Props<Value> = ChoiceProps<Value> & { label: string; layout?: 'scroll' | 'wrap' | 'grid' }
 
-/** A single choice. The `scroll` layout runs to the screen's edges, for filters above a list. */
+/** A single choice. `scroll` runs to the screen's edges, for filters. `grid` fills each row. */
 export function ChipGroup<Value>({
   label,
   options,
@@ -16,7 +16,7 @@ export function ChipGroup<Value>({
   const scrollView = useRef<ScrollView>(null)
   const { width } = useWindowDimensions()
 
-  /** A screen can open with a choice already made, whose chip may lie beyond the edge. */
+  /** A screen can open with a choice already made, whose chip may be beyond the edge. */
   function revealChip({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (layout.x + layout.width > width) {
       scrollView.current?.scrollTo({ x: layout.x - width / 3, animated: false })
@@ -24,7 +24,11 @@ export function ChipGroup<Value>({
   }
 
   const chips = options.map((option) => (
-    <View key={String(option.value)} onLayout={option.value === value ? revealChip : undefined}>
+    <View
+      key={String(option.value)}
+      className={layout === 'grid' ? 'min-w-28 grow' : ''}
+      onLayout={option.value === value ? revealChip : undefined}
+    >
       <Chip
         role="radio"
         label={option.label}
@@ -33,7 +37,7 @@ export function ChipGroup<Value>({
       />
     </View>
   ))
-  if (layout === 'wrap') {
+  if (layout !== 'scroll') {
     return (
       <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
         {chips}

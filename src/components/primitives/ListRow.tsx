@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { Icon } from './Icon'
 import { Pressable } from './Pressable'
 import { Text, type TextColor } from './Text'
@@ -23,6 +23,9 @@ type Props = {
 }
 
 const ROW_CLASSES = 'min-h-14 flex-row items-center gap-3 py-3'
+/** The width of a value's average character, and the share of the window that a value may take. */
+const CHARACTER_WIDTH = 8
+const MAX_VALUE_FRACTION = 0.36
 
 export function ListRow(props: Props) {
   const {
@@ -35,6 +38,9 @@ export function ListRow(props: Props) {
     onPress,
   } = props
   const isTextLarge = useIsTextLarge()
+  const { width } = useWindowDimensions()
+  const isValueWide = (value?.length ?? 0) * CHARACTER_WIDTH > width * MAX_VALUE_FRACTION
+  const isValueUnderTitle = isTextLarge || (isValueWide && Boolean(props.leading))
   const lineFactor = isTextLarge ? 2 : 1
   const values = (
     <>
@@ -73,10 +79,10 @@ export function ListRow(props: Props) {
             {description}
           </Text>
         ) : null}
-        {isTextLarge && values}
+        {isValueUnderTitle && values}
       </View>
       <View className="items-end">
-        {!isTextLarge && values}
+        {!isValueUnderTitle && values}
         {trailing ?? (onPress && !value ? <Icon name="chevron-right" /> : null)}
       </View>
     </>

@@ -92,7 +92,7 @@ function DialogSelect<Value extends string>({
         prompt={label}
         selectedValue={value}
         onValueChange={(newValue) => onChange(newValue)}
-        // TalkBack skips a view whose opacity is 0.
+        // TalkBack skips a view whose opacity is 0. This one rounds to an alpha of 0 when drawn.
         style={[StyleSheet.absoluteFill, { opacity: 0.001 }]}
       >
         {renderItems({ options })}

@@ -30,7 +30,7 @@ export function SheetPanel({ label, onClose, children }: Props) {
           role="dialog"
           aria-label={label}
           onAccessibilityEscape={onClose}
-          className="shrink rounded-t bg-surface"
+          className="shrink rounded-t border-t border-border bg-surface"
           style={{ opacity, paddingBottom: Math.max(insets.bottom, 16) }}
         >
           {children}

@@ -5,7 +5,7 @@ import { BalanceCard } from '@/components/features/common/BalanceCard'
 import { WriteButton } from '@/components/features/common/WriteButton'
 import { FirstReportCard } from '@/components/features/home/FirstReportCard'
 import { HomeStats } from '@/components/features/home/HomeStats'
-import { NeedsYou } from '@/components/features/home/NeedsYou'
+import { PendingTasks } from '@/components/features/home/PendingTasks'
 import { PushInvitation } from '@/components/features/notifications/PushInvitation'
 import { BannerCarousel } from '@/components/features/promotions/BannerCarousel'
 import { Notice } from '@/components/primitives/Notice'
@@ -22,23 +22,14 @@ export function HomeOverview({ summary }: Props) {
     <>
       <BalanceCard
         balanceIdr={summary.balanceIdr}
-        actions={
-          <>
-            <WriteButton
-              label={t('common.topUp')}
-              icon="plus"
-              variant="solidOnInverse"
-              onPress={() => navigateTo('TopUp')}
-              className="grow"
-            />
-            <WriteButton
-              label={t('common.importReport')}
-              icon="upload"
-              variant="outlineOnInverse"
-              onPress={() => navigateTo('ImportReport')}
-              className="shrink grow"
-            />
-          </>
+        secondaryAction={
+          <WriteButton
+            label={t('common.importReport')}
+            icon="upload"
+            variant="outlineOnInverse"
+            onPress={() => navigateTo('ImportReport')}
+            className="shrink grow"
+          />
         }
       />
       {missingReportMonth && (
@@ -58,7 +49,7 @@ export function HomeOverview({ summary }: Props) {
       ) : (
         <FirstReportCard />
       )}
-      <NeedsYou hasBonusLevels={summary.hasBonusLevels} />
+      <PendingTasks hasBonusLevels={summary.hasBonusLevels} />
       <PushInvitation />
       <BannerCarousel />
     </>

@@ -21,7 +21,7 @@ export const homeTexts = {
     description: 'Pick the monthly CSV or XLSX file. Royalties and bonuses are worked out for you.',
     action: 'Import your first report',
   },
-  needsYou: {
+  pendingTasks: {
     title: 'Needs you',
     withdrawals_one: '1 withdrawal waiting',
     withdrawals_other: '{{count, integer}} withdrawals waiting',

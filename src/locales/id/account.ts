@@ -30,7 +30,7 @@ export const accountTexts: typeof english = {
   },
   audit: {
     title: 'Log audit',
-    description: 'Setiap login, impor, dan tindakan ber-PIN',
+    description: 'Setiap login, impor, dan tindakan dengan PIN',
     emptyTitle: 'Belum ada catatan',
     actions: {
       signed_in: 'Masuk',

@@ -23,7 +23,7 @@ export const homeTexts: typeof english = {
     description: 'Pilih file CSV atau XLSX bulanan. Royalti dan bonus dihitung otomatis.',
     action: 'Impor laporan pertama Anda',
   },
-  needsYou: {
+  pendingTasks: {
     title: 'Perlu perhatian',
     withdrawals_one: '1 penarikan menunggu',
     withdrawals_other: '{{count, integer}} penarikan menunggu',

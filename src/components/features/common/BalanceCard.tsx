@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/primitives/Card'
 import { Figure } from '@/components/primitives/Figure'
-import { IconButton } from '@/components/primitives/IconButton'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { usePrivateAmounts } from '@/hooks/usePrivateAmounts'
-import { setPreferences, usePreferencesStore } from '@/stores/preferences'
+import { navigateTo } from '@/navigation/navigate'
+import { PrivacyButton } from './PrivacyButton'
+import { WriteButton } from './WriteButton'
 
-type Props = { balanceIdr: number; caption?: string; actions: ReactNode }
+type Props = { balanceIdr: number; caption?: string; secondaryAction?: ReactNode }
 
-export function BalanceCard({ balanceIdr, caption, actions }: Props) {
+export function BalanceCard({ balanceIdr, caption, secondaryAction }: Props) {
   const { t } = useTranslation()
   const formatAmount = usePrivateAmounts()
-  const isPrivacyModeOn = usePreferencesStore((state) => state.isPrivacyModeOn)
   return (
     <Card variant="inverse">
       <Text variant="overline" color="inverseTextSecondary" className="mb-1">
@@ -25,14 +26,30 @@ export function BalanceCard({ balanceIdr, caption, actions }: Props) {
           {caption}
         </Text>
       ) : null}
-      <View className="mt-3 flex-row gap-2">{actions}</View>
-      <IconButton
-        icon={isPrivacyModeOn ? 'eye-off' : 'eye'}
-        label={t(isPrivacyModeOn ? 'common.showAmounts' : 'common.hideAmounts')}
-        color="inverseText"
-        onPress={() => setPreferences({ isPrivacyModeOn: !isPrivacyModeOn })}
-        className="absolute right-1 top-0.5"
-      />
+      <View className="mt-3 flex-row gap-2">
+        <WriteButton
+          label={t('common.topUp')}
+          icon="plus"
+          variant="solidOnInverse"
+          onPress={() => navigateTo('TopUp')}
+          className="grow"
+        />
+        {secondaryAction}
+      </View>
+      <PrivacyButton color="inverseText" className="absolute right-1 top-0.5" />
+    </Card>
+  )
+}
+
+export function BalanceCardSkeleton({ hasCaption }: { hasCaption?: boolean }) {
+  return (
+    <Card className="gap-3">
+      <Skeleton className="h-3 w-1/3" />
+      <View className="gap-1.5">
+        <Skeleton className="h-[34px] w-2/3" />
+        {hasCaption && <Skeleton className="h-3 w-1/2" />}
+      </View>
+      <Skeleton className="h-touch" />
     </Card>
   )
 }

@@ -37,17 +37,17 @@ export function HomeStats({ summary }: Props) {
   const { t } = useTranslation()
   const formatAmount = usePrivateAmounts()
   const { currentMonth } = useOwner().agency
-  const [shown] = summary.months
+  const [latest] = summary.months
   const previous =
-    shown && summary.months.find(({ month }) => month === shiftMonth(shown.month, -1))
+    latest && summary.months.find(({ month }) => month === shiftMonth(latest.month, -1))
 
   function renderChange(metric: 'commissionIdr' | 'diamonds' | 'liveMinutes'): ReactNode {
-    // Part of a month would always look like a fall beside a whole one.
-    if (shown?.isProvisional) return t('common.provisional')
-    if (!shown || !previous?.[metric] || previous.isProvisional) return null
+    // A partial month would always show a decrease against a full one.
+    if (latest?.isProvisional) return t('common.provisional')
+    if (!latest || !previous?.[metric] || previous.isProvisional) return null
     return (
       <Change
-        value={shown[metric]}
+        value={latest[metric]}
         previousValue={previous[metric]}
         previousMonth={previous.month}
       />
@@ -58,20 +58,20 @@ export function HomeStats({ summary }: Props) {
     <StatGrid
       stats={[
         {
-          label: shown
-            ? `${t('home.income')} · ${formatMonth(shown.month, 'name')}`
+          label: latest
+            ? `${t('home.income')} · ${formatMonth(latest.month, 'name')}`
             : t('home.income'),
-          value: formatAmount(shown?.commissionIdr ?? 0, formatCompactRupiah),
+          value: formatAmount(latest?.commissionIdr ?? 0, formatCompactRupiah),
           caption: renderChange('commissionIdr'),
         },
         {
           label: t('home.diamonds'),
-          value: formatInteger(shown?.diamonds ?? 0),
+          value: formatInteger(latest?.diamonds ?? 0),
           caption: renderChange('diamonds'),
         },
         {
           label: t('home.liveHours'),
-          value: formatInteger((shown?.liveMinutes ?? 0) / 60),
+          value: formatInteger((latest?.liveMinutes ?? 0) / 60),
           caption: renderChange('liveMinutes'),
         },
         {

@@ -16,7 +16,7 @@ export function HistoryRow({ transaction }: Props) {
   const { id, type, status, amountIdr, label, createdAt } = transaction
   const { icon, tone, amountColor, format } = getTransactionAppearance(transaction)
   const title = t(`wallet.types.${type}`)
-  const description = [formatTime(createdAt), label].filter(Boolean).join(' · ')
+  const description = [label, formatTime(createdAt)].filter(Boolean).join(' · ')
   const value = formatAmount(amountIdr, format)
   const statusLabel = status === 'success' ? undefined : t(`wallet.statuses.${status}`)
   return (

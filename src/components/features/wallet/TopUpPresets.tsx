@@ -11,7 +11,7 @@ export function TopUpPresets({ amountIdr, onChange }: Props) {
   return (
     <ChipGroup
       label={t('wallet.topUp.presets')}
-      layout="wrap"
+      layout="grid"
       options={PRESET_AMOUNTS_IDR.map((value) => ({ value, label: formatRupiah(value) }))}
       value={amountIdr}
       onChange={onChange}

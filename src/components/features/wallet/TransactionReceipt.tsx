@@ -6,6 +6,7 @@ import { Badge } from '@/components/primitives/Badge'
 import { Card } from '@/components/primitives/Card'
 import { Divider } from '@/components/primitives/Divider'
 import { Figure } from '@/components/primitives/Figure'
+import { Skeleton } from '@/components/primitives/Skeleton'
 import { Text } from '@/components/primitives/Text'
 import { ValueRow } from '@/components/primitives/ValueRow'
 import { usePrivateAmounts } from '@/hooks/usePrivateAmounts'
@@ -38,6 +39,23 @@ export function TransactionReceipt({ transaction }: Props) {
       <Text variant="numeric" selectable>
         {refId}
       </Text>
+    </Card>
+  )
+}
+
+export function TransactionReceiptSkeleton() {
+  return (
+    <Card className="gap-3">
+      <View className="items-center gap-3 py-2">
+        <View className="size-14 rounded-full bg-surfaceMuted" />
+        <Skeleton className="h-3 w-1/4" />
+        <Skeleton className="h-8 w-2/3" />
+        <Skeleton className="h-4 w-1/4" />
+      </View>
+      <Divider />
+      <Skeleton className="h-4" />
+      <Skeleton className="h-4" />
+      <Skeleton className="h-4 w-3/4" />
     </Card>
   )
 }

@@ -11,7 +11,7 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
   const changePin = useChangePin(navigation.goBack)
   const [currentPin, setCurrentPin] = useState<string | null>(null)
 
-  function restartWith(pin: string): void {
+  function acceptCurrentPin(pin: string): void {
     changePin.reset()
     setCurrentPin(pin)
   }
@@ -22,7 +22,7 @@ export function ChangePinScreen({ navigation }: ScreenProps<'ChangePin'>) {
         <PinStep
           title={t('pin.current.title')}
           description={t('pin.current.description')}
-          onComplete={restartWith}
+          onComplete={acceptCurrentPin}
           isBusy={false}
           errorMessage={changePin.error?.code === 'pin_locked' ? undefined : changePin.errorMessage}
         />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { QueryContent } from '@/components/features/common/QueryContent'
+import { HomeSkeleton } from '@/components/features/home/HomeSkeleton'
 import { IconButton } from '@/components/primitives/IconButton'
-import { CardSkeleton, RowsSkeleton } from '@/components/primitives/Skeleton'
 import { HomeOverview } from '@/components/sections/HomeOverview'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useOwner } from '@/hooks/account'
@@ -27,17 +27,7 @@ export function HomeScreen() {
   const summary = useHomeSummary()
   return (
     <ScrollingScreen title={agency.name} actions={<InboxButton />} query={summary}>
-      <QueryContent
-        query={summary}
-        skeleton={
-          <>
-            <CardSkeleton lineCount={2} />
-            <CardSkeleton lineCount={3} />
-            <CardSkeleton lineCount={3} />
-            <RowsSkeleton rowCount={2} />
-          </>
-        }
-      >
+      <QueryContent query={summary} skeleton={<HomeSkeleton />}>
         {(summary) => <HomeOverview summary={summary} />}
       </QueryContent>
     </ScrollingScreen>

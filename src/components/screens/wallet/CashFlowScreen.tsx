@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
+import { PrivacyButton } from '@/components/features/common/PrivacyButton'
 import { QueryContent } from '@/components/features/common/QueryContent'
 import { CashFlowBreakdown } from '@/components/features/wallet/CashFlowBreakdown'
-import { PrivacyButton } from '@/components/features/wallet/PrivacyButton'
 import { Button } from '@/components/primitives/Button'
 import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next'
+import { PrivacyButton } from '@/components/features/common/PrivacyButton'
 import { QueryContent } from '@/components/features/common/QueryContent'
-import { PrivacyButton } from '@/components/features/wallet/PrivacyButton'
 import { TopUpAction } from '@/components/features/wallet/TopUpAction'
 import { TopUpStatus } from '@/components/features/wallet/TopUpStatus'
 import { TransactionCause } from '@/components/features/wallet/TransactionCause'
-import { TransactionReceipt } from '@/components/features/wallet/TransactionReceipt'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
+import {
+  TransactionReceipt,
+  TransactionReceiptSkeleton,
+} from '@/components/features/wallet/TransactionReceipt'
 import { ScrollingScreen } from '@/components/sections/ScrollingScreen'
 import { useTransactionDetail } from '@/hooks/wallet'
 import type { ScreenProps } from '@/navigation/types'
@@ -22,7 +24,7 @@ export function TransactionDetailScreen({ route, navigation }: ScreenProps<'Tran
         query.data?.topup && <TopUpAction transaction={query.data} onDone={navigation.goBack} />
       }
     >
-      <QueryContent query={query} skeleton={<CardSkeleton lineCount={4} />}>
+      <QueryContent query={query} skeleton={<TransactionReceiptSkeleton />}>
         {(transaction) => (
           <>
             <TransactionReceipt transaction={transaction} />

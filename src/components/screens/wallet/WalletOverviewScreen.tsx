@@ -1,17 +1,17 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import type { TransactionFilters } from '@/api/wallet'
+import { BalanceCard, BalanceCardSkeleton } from '@/components/features/common/BalanceCard'
 import { QueryContent } from '@/components/features/common/QueryContent'
 import { WalletExportButton } from '@/components/features/exports/WalletExportButton'
 import { HistoryFilters } from '@/components/features/wallet/HistoryFilters'
 import { HistoryRow } from '@/components/features/wallet/HistoryRow'
 import { PendingTopUpNotice } from '@/components/features/wallet/PendingTopUpNotice'
-import { WalletBalance } from '@/components/features/wallet/WalletBalance'
 import { Button } from '@/components/primitives/Button'
 import { EmptyState } from '@/components/primitives/EmptyState'
-import { CardSkeleton } from '@/components/primitives/Skeleton'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
+import { usePrivateAmounts } from '@/hooks/usePrivateAmounts'
 import { useTransactionHistory, useWalletSummary } from '@/hooks/wallet'
 import { formatDayLabel } from '@/lib/dates'
 import type { ScreenProps } from '@/navigation/types'
@@ -20,6 +20,7 @@ const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/
 
 export function WalletOverviewScreen({ route, navigation }: ScreenProps<'Wallet'>) {
   const { t } = useTranslation()
+  const formatAmount = usePrivateAmounts()
   // The month is a route parameter, so that another screen can open the history of one.
   const month = route.params?.month?.match(MONTH_PATTERN)?.[0]
   const [otherFilters, setOtherFilters] = useState<TransactionFilters>({})
@@ -28,7 +29,7 @@ export function WalletOverviewScreen({ route, navigation }: ScreenProps<'Wallet'
   const history = useTransactionHistory(filters)
   const pendingTopUp = history.data?.find((transaction) => transaction.status === 'pending')
   const isFiltered = Object.values(filters).some(Boolean)
-  // When nothing has loaded, the list's error or offline state speaks for the whole screen.
+  // When nothing has loaded, the list's error or offline state is the only one shown.
   const isBalanceShown =
     summary.data !== undefined || history.data !== undefined || summary.isFetching
 
@@ -51,8 +52,13 @@ export function WalletOverviewScreen({ route, navigation }: ScreenProps<'Wallet'
         header={
           <>
             {isBalanceShown && (
-              <QueryContent query={summary} skeleton={<CardSkeleton lineCount={2} />}>
-                {(data) => <WalletBalance summary={data} />}
+              <QueryContent query={summary} skeleton={<BalanceCardSkeleton hasCaption />}>
+                {({ balanceIdr, owedIdr }) => (
+                  <BalanceCard
+                    balanceIdr={balanceIdr}
+                    caption={t('wallet.owed', { amount: formatAmount(owedIdr) })}
+                  />
+                )}
               </QueryContent>
             )}
             {pendingTopUp && <PendingTopUpNotice id={pendingTopUp.id} />}

@@ -10,7 +10,7 @@ import { navigateTo } from '@/navigation/navigate'
 
 type Props = { hasBonusLevels: boolean }
 
-export function NeedsYou({ hasBonusLevels }: Props) {
+export function PendingTasks({ hasBonusLevels }: Props) {
   const { t } = useTranslation()
   const {
     pendingWithdrawalCount = 0,
@@ -22,8 +22,8 @@ export function NeedsYou({ hasBonusLevels }: Props) {
       <ListRow
         key="withdrawals"
         leading={<Avatar icon="arrow-up-right" tone="accent" />}
-        title={t('home.needsYou.withdrawals', { count: pendingWithdrawalCount })}
-        description={t('home.needsYou.oldest', {
+        title={t('home.pendingTasks.withdrawals', { count: pendingWithdrawalCount })}
+        description={t('home.pendingTasks.oldest', {
           time: formatRelativeTime(oldestPendingWithdrawalAt),
         })}
         onPress={() => navigateTo('Withdrawals', { tab: 'pending' })}
@@ -33,8 +33,8 @@ export function NeedsYou({ hasBonusLevels }: Props) {
       <ListRow
         key="submissions"
         leading={<Avatar icon="film" tone="warning" />}
-        title={t('home.needsYou.submissions', { count: pendingSubmissionCount })}
-        description={t('home.needsYou.submissionsDescription')}
+        title={t('home.pendingTasks.submissions', { count: pendingSubmissionCount })}
+        description={t('home.pendingTasks.submissionsDescription')}
         onPress={() => navigateTo('Campaigns', { status: 'published' })}
       />
     ),
@@ -42,8 +42,8 @@ export function NeedsYou({ hasBonusLevels }: Props) {
       <ListRow
         key="levels"
         leading={<Avatar icon="bar-chart-2" />}
-        title={t('home.needsYou.levels')}
-        description={t('home.needsYou.levelsDescription')}
+        title={t('home.pendingTasks.levels')}
+        description={t('home.pendingTasks.levelsDescription')}
         onPress={() => navigateTo('BonusLevels')}
       />
     ),
@@ -53,7 +53,7 @@ export function NeedsYou({ hasBonusLevels }: Props) {
   if (rows.length === 0) return null
   return (
     <>
-      <SectionLabel label={t('home.needsYou.title')} />
+      <SectionLabel label={t('home.pendingTasks.title')} />
       <RowGroup>{rows}</RowGroup>
     </>
   )

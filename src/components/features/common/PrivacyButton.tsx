@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/primitives/IconButton'
 import { setPreferences, usePreferencesStore } from '@/stores/preferences'
+import type { ColorName } from '@/tokens/theme'
 
-/** The privacy switch for the title bar of a wallet screen that has no `BalanceCard`. */
-export function PrivacyButton() {
+type Props = { color?: ColorName; className?: string }
+
+export function PrivacyButton(props: Props) {
   const { t } = useTranslation()
   const isPrivacyModeOn = usePreferencesStore((state) => state.isPrivacyModeOn)
   return (
@@ -11,6 +13,7 @@ export function PrivacyButton() {
       icon={isPrivacyModeOn ? 'eye-off' : 'eye'}
       label={t(isPrivacyModeOn ? 'common.showAmounts' : 'common.hideAmounts')}
       onPress={() => setPreferences({ isPrivacyModeOn: !isPrivacyModeOn })}
+      {...props}
     />
   )
 }
