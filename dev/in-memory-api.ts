@@ -37,7 +37,7 @@ const FAULT_REFUSALS = {
 export class InMemoryApi {
   readonly requests: ReceivedRequest[] = []
   private routes: { method: string; pattern: RegExp; handler: unknown }[] = []
-  private fault: { kind: Fault; match: string } | null = null
+  private fault: { kind: Fault; pathSubstring: string } | null = null
 
   /** A later handler for the same route replaces the earlier one. */
   on<M extends Method, P extends PathOf<M>>(
@@ -53,9 +53,9 @@ export class InMemoryApi {
     return this
   }
 
-  /** Applies `kind` to requests whose path contains `match`. `delay` ends as the client's timeout. */
-  setFault(kind: Fault | null, match = ''): void {
-    this.fault = kind && { kind, match }
+  /** Applies `kind` to requests whose path contains `pathSubstring`. `delay` ends as the client's timeout. */
+  setFault(kind: Fault | null, pathSubstring = ''): void {
+    this.fault = kind && { kind, pathSubstring }
   }
 
   listRequests(method: Method, path: string): ReceivedRequest[] {
@@ -94,7 +94,7 @@ export class InMemoryApi {
     }
     this.requests.push(request)
 
-    const fault = this.fault && path.includes(this.fault.match) ? this.fault.kind : null
+    const fault = this.fault && path.includes(this.fault.pathSubstring) ? this.fault.kind : null
     if (fault === 'delay') throw new AxiosError('Timeout', AxiosError.ETIMEDOUT, config)
     if (fault === 'unreachable') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config)

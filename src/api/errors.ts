@@ -49,7 +49,7 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError(0, error.code === 'ETIMEDOUT' ? 'timeout' : 'unreachable')
 }
 
-/** Words `error` from its code and details. The server's message is the fallback. */
+/** Translates `error` from its code and details. The server's message is the fallback. */
 export function describeError(error: unknown): string {
   const { code, details, message } = toApiError(error)
   const count = details.count ?? details.attemptsLeft

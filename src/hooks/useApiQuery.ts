@@ -20,7 +20,7 @@ type Options = {
   keepsPreviousData?: boolean
 }
 
-/** Offline, the new request would never load, and the previous data would pass for its result. */
+/** Offline, the new request would never load, and the previous data would be shown as its result. */
 function usePlaceholder(keepsPreviousData = false): typeof keepPreviousData | undefined {
   return !useIsOffline() && keepsPreviousData ? keepPreviousData : undefined
 }

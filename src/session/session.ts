@@ -7,20 +7,20 @@ import { usePinLockStore } from '@/stores/pin-lock'
 import { useSessionStore, useTokenStore } from '@/stores/session'
 import { deleteCache } from './cache-persistence'
 
-async function forgetOwner(): Promise<void> {
+async function clearOwnerData(): Promise<void> {
   const { owner } = useSessionStore.getState()
   useSessionStore.setState({ owner: null, savedNavigationState: null })
   usePinLockStore.setState({ unlockTime: 0 })
   if (owner) await deleteCache(owner.id)
 }
 
-/** The previous owner's screens and cache carry over only if `owner` is the same one. */
+/** The previous owner's screens and cache are kept only if `owner` is the same one. */
 export async function beginSession(
   tokenStore: TokenStore,
   token: string,
   owner: Owner,
 ): Promise<void> {
-  if (useSessionStore.getState().owner?.id !== owner.id) await forgetOwner()
+  if (useSessionStore.getState().owner?.id !== owner.id) await clearOwnerData()
   await tokenStore.setToken(token)
   useSessionStore.setState({ owner })
   useTokenStore.setState({ token })
@@ -40,5 +40,5 @@ export async function endSession(tokenStore: TokenStore): Promise<void> {
   const headers = { Authorization: `Bearer ${useTokenStore.getState().token}` }
   sendRequest(accountApi.logOut(), { headers }).catch(() => {})
   useTokenStore.setState({ token: null })
-  await Promise.all([forgetOwner(), tokenStore.deleteToken()])
+  await Promise.all([clearOwnerData(), tokenStore.deleteToken()])
 }

@@ -5,7 +5,7 @@ import type { Owner } from '@/api/account'
 import { createPersistOptions } from './storage'
 
 type SessionState = {
-  /** Stays set after the session expires, so that the same owner can carry on. */
+  /** Stays set after the session expires, so that the same owner keeps their screens and cache. */
   owner: Owner | null
   /** The route at the moment of expiry, for an app that is restarted before the next sign-in. */
   savedNavigationState: InitialState | null

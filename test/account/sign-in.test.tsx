@@ -1,13 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { Refusal } from '../../dev/in-memory-api'
-import { createTestApi, enterPin, OWNER, pressButton, renderApp } from '../support/render-app'
-
-async function submitCredentials() {
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@example.com')
-  fireEvent.changeText(screen.getByLabelText('Password'), 'secret')
-  await pressButton('Sign in')
-}
+import {
+  createTestApi,
+  enterPin,
+  OWNER,
+  pressButton,
+  renderApp,
+  signIn,
+} from '../support/render-app'
 
 function createNewOwnerApi() {
   const owner = { ...OWNER, hasPin: false }
@@ -19,7 +20,7 @@ function createNewOwnerApi() {
 
 test('signing in stores the token', async () => {
   const { tokenStore } = await renderApp({ api: createTestApi(), isSignedIn: false })
-  await submitCredentials()
+  await signIn()
   await screen.findByRole('heading', { name: 'Bintang Timur' })
   expect(await tokenStore.getToken()).toBe('new-token')
 })
@@ -29,7 +30,7 @@ test('another role sees the owner-only message', async () => {
     api: createTestApi().on('post', '/auth/login', { role: 'creator' }),
     isSignedIn: false,
   })
-  await submitCredentials()
+  await signIn()
   expect(await screen.findByText('This app is for agency owners only.')).toBeOnTheScreen()
 })
 
@@ -38,7 +39,7 @@ test('a wrong password keeps the email', async () => {
     throw new Refusal(401, 'invalid_credentials')
   })
   await renderApp({ api, isSignedIn: false })
-  await submitCredentials()
+  await signIn()
   await screen.findByText('That email or password is wrong.')
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('maya@example.com')
 })
@@ -46,7 +47,7 @@ test('a wrong password keeps the email', async () => {
 test('two different PINs are not sent', async () => {
   const api = createNewOwnerApi()
   await renderApp({ api, isSignedIn: false })
-  await submitCredentials()
+  await signIn()
   await enterPin('246810')
   await enterPin('246811')
   await screen.findByText("The two PINs didn't match. Start again.")

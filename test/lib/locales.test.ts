@@ -20,12 +20,12 @@ test('both languages use the same placeholders', () => {
   expect(listPlaceholders(indonesian)).toEqual(listPlaceholders(english))
 })
 
-test('no error code is worded by two domains', () => {
+test('no error code has a message in two domains', () => {
   const codes = Object.values(english).flatMap((domain) => Object.keys(domain.errors ?? {}))
   expect(codes.filter((code, index) => codes.indexOf(code) !== index)).toEqual([])
 })
 
-test('an error is worded from its code and details', () => {
+test("an error's message is built from its code and details", () => {
   expect(
     describeError(new ApiError(409, 'insufficient_balance', '', { shortfallIdr: 575_000 })),
   ).toBe('Your balance is Rp 575.000 short.')

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState, BackHandler, Linking } from 'react-native'
 import { navigationRef } from '@/navigation/navigate'
 import { endSession } from '@/session/session'
-import { createTestApi, pressButton, renderApp } from '../support/render-app'
+import { createTestApi, pressButton, renderApp, signIn } from '../support/render-app'
 
 /** Replaces a native event source, and returns its current handlers, the oldest first. */
 function captureHandlers(source) {
@@ -25,12 +25,6 @@ const listRouteNames = () => navigationRef.getRootState().routes.map(({ name }) 
 async function changeAppState(state) {
   AppState.currentState = state
   await act(async () => appStateHandlers.forEach((handler) => handler(state)))
-}
-
-async function signIn() {
-  fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@example.com')
-  fireEvent.changeText(screen.getByLabelText('Password'), 'secret')
-  await pressButton('Sign in')
 }
 
 async function openSignOutSheet() {

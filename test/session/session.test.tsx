@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { invalidateQueries } from '@/api/query-client'
-import { createTestApi, goOffline, OWNER, pressButton, renderApp } from '../support/render-app'
+import { createTestApi, goOffline, OWNER, renderApp, signIn } from '../support/render-app'
 
 const PATH = '/settings/audit-log'
 const ENTRY = {
@@ -27,12 +27,7 @@ async function refetchWithFault(api, fault) {
   api.setFault(null)
 }
 
-async function signIn() {
-  fireEvent.changeText(await screen.findByLabelText('Password'), 'secret')
-  await pressButton('Sign in')
-}
-
-async function quitOnceCached() {
+async function unmountAfterCacheSave() {
   await waitFor(async () =>
     expect(await AsyncStorage.getItem(`query-cache:${OWNER.id}`)).toContain('pin_set'),
   )
@@ -69,7 +64,7 @@ test("another owner who signs in after a 401 gets none of the first one's data",
 
 test('a screen seen before has its content in the first render after a restart', async () => {
   const api = await openAuditLog()
-  await quitOnceCached()
+  await unmountAfterCacheSave()
   await renderApp({ api: api.on('get', '/audit-entries', () => new Promise(() => {})), path: PATH })
   expect(screen.getByText('PIN set')).toBeOnTheScreen()
 })
@@ -80,7 +75,7 @@ test('offline, cached content stays under the offline bar', async () => {
   expect(screen.getByText('PIN set')).toBeOnTheScreen()
 })
 
-test('the offline bar goes away by itself when the server is back', async () => {
+test('the offline bar disappears when the server is reachable again', async () => {
   const api = await openAuditLog()
   await goOffline(api)
   api.setFault(null)

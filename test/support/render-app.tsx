@@ -97,6 +97,12 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name }))
 }
 
+export async function signIn(): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText('Email'), OWNER.email)
+  fireEvent.changeText(screen.getByLabelText('Password'), 'secret')
+  await pressButton('Sign in')
+}
+
 export async function enterPin(pin = '246810'): Promise<void> {
   for (const digit of pin) await pressButton(digit)
 }

@@ -1,7 +1,5 @@
 import type { Services } from '@/services/services'
 import { previewTokenStore } from '../../dev/stand-ins/token-store'
-import { createTestBrowserService } from './test-browser-service'
-import { createTestImageService } from './test-image-service'
 import { createTestPushService, createTestSocketService } from './test-live-services'
 
 export function createTestServices(): Services {
@@ -10,8 +8,8 @@ export function createTestServices(): Services {
     tokenStore: previewTokenStore,
     reportPicker: { pickReport: jest.fn() },
     share: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
-    browser: createTestBrowserService(),
-    images: createTestImageService(),
+    browser: { openUrl: jest.fn(async () => {}), openCheckout: jest.fn(async () => {}) },
+    images: { pickBanner: jest.fn(async () => null) },
     push: createTestPushService(),
     socket: createTestSocketService(),
     appSwitcher: { hideContent: jest.fn(async () => {}) },
