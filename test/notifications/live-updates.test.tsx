@@ -1,11 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import type { InboxItem } from '@/api/notifications'
 import { navigationRef } from '@/navigation/navigate'
 import { endSession } from '@/session/session'
-import { usePushPermissionStore } from '@/stores/push'
 import type { InMemoryApi } from '../../dev/in-memory-api'
 import { EVENT } from '../events/event-fixtures'
-import { createTestApi, pressButton, renderApp } from '../support/render-app'
+import { createTestApi, goOffline, pressButton, renderApp, signIn } from '../support/render-app'
 import { createTestPushService, createTestSocketService } from '../support/test-live-services'
 
 const NEWS: InboxItem = {
@@ -22,7 +21,6 @@ let api: InMemoryApi
 let socket: ReturnType<typeof createTestSocketService>
 
 beforeEach(() => {
-  usePushPermissionStore.setState({ permission: null })
   socket = createTestSocketService()
   api = createTestApi()
     .on('get', '/events/{id}', EVENT)
@@ -38,20 +36,31 @@ async function openEvent(): ReturnType<typeof renderApp> {
   return services
 }
 
+describe('inbox', () => {
+  it('opens the full text of a listed item while offline', async () => {
+    api.on('get', '/notifications', { items: [NEWS], nextCursor: null })
+    await renderApp({ api, path: '/notifications' })
+    await screen.findByText(NEWS.title)
+    await goOffline(api)
+    await pressButton(/Weekend payouts/)
+    expect(await screen.findByRole('heading', { name: NEWS.title })).toBeOnTheScreen()
+  })
+})
+
 describe('socket connection', () => {
   it('refetches the inbox for a new notification', async () => {
     await renderApp({ api, path: '/notifications', services: { socket } })
     await screen.findByText('No notifications yet')
     api.on('get', '/notifications', { items: [NEWS], nextCursor: null })
     act(() => socket.emit('notification:new', NEWS))
-    await screen.findByText(NEWS.title)
+    expect(await screen.findByText(NEWS.title)).toBeOnTheScreen()
   })
 
   it('refetches after a reconnection', async () => {
     await openEvent()
     api.on('get', '/events/{id}', { ...EVENT, status: 'finished' })
     act(() => socket.openConnections.forEach((connection) => connection.onConnect(false)))
-    await screen.findByText('Dinda won. These results are final.')
+    expect(await screen.findByText('Dinda won. These results are final.')).toBeOnTheScreen()
   })
 
   it('closes and leads to Sign in when the server refuses the session', async () => {
@@ -73,23 +82,22 @@ describe('push', () => {
     )
   })
 
-  it('holds a tap until the owner has signed in again', async () => {
+  it('defers a tap until the owner has signed in again', async () => {
     const push = createTestPushService('granted')
     await renderApp({ api, path: '/notifications', services: { push, socket } })
     act(() => socket.openConnections.forEach((connection) => connection.onUnauthenticated()))
     act(() => push.tapMessage('/events/event-1', NEWS.id))
-    fireEvent.changeText(await screen.findByLabelText('Email'), 'maya@example.com')
-    fireEvent.changeText(screen.getByLabelText('Password'), 'password')
+    await screen.findByLabelText('Password')
     expect(navigationRef.getCurrentRoute()?.name).toBe('Notifications')
-    await pressButton('Sign in')
-    await screen.findByText(EVENT.name)
+    await signIn()
+    expect(await screen.findByText(EVENT.name)).toBeOnTheScreen()
   })
 
   it('opens the full text for a route that is not allow-listed', async () => {
     const push = createTestPushService('granted')
     await renderApp({ api, path: '/notifications', services: { push } })
     act(() => push.tapMessage('/settings/pin', NEWS.id))
-    await screen.findByText(NEWS.body)
+    expect(await screen.findByText(NEWS.body)).toBeOnTheScreen()
   })
 
   it('asks for permission only on request, and then registers the device', async () => {

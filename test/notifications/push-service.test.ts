@@ -28,7 +28,7 @@ beforeEach(() => {
   native.getLastNotificationResponse.mockReturnValue(null)
 })
 
-test.each([
+it.each([
   ['granted', { status: 'granted', granted: true, canAskAgain: true }],
   ['requestable', { status: 'undetermined', granted: false, canAskAgain: true }],
   ['requestable', { status: 'denied', granted: false, canAskAgain: true }],
@@ -38,7 +38,7 @@ test.each([
   expect(await devicePushService.getPermission()).toBe(expected)
 })
 
-test('returns the native token, and creates one Android channel per kind', async () => {
+it('returns the native token, and creates one Android channel per kind', async () => {
   const type = Platform.OS as 'ios' | 'android'
   native.getDevicePushTokenAsync.mockResolvedValue({ type, data: 'native-token' })
   expect(await devicePushService.register()).toEqual({ token: 'native-token', platform: type })
@@ -48,7 +48,7 @@ test('returns the native token, and creates one Android channel per kind', async
   )
 })
 
-test('reports the tap that launched the app, and clears it', () => {
+it('reports the tap that launched the app, and clears it', () => {
   native.getLastNotificationResponse.mockReturnValue(createResponse(MESSAGE_DATA))
   const handler = jest.fn()
   devicePushService.onOpen(handler)
@@ -56,7 +56,7 @@ test('reports the tap that launched the app, and clears it', () => {
   expect(native.clearLastNotificationResponse).toHaveBeenCalled()
 })
 
-test('reports a tap on the running app, unless the message has no route', () => {
+it('reports a tap on the running app, unless the message has no route', () => {
   const handler = jest.fn()
   devicePushService.onOpen(handler)
   const listener = native.addNotificationResponseReceivedListener.mock.lastCall?.[0]
@@ -64,7 +64,7 @@ test('reports a tap on the running app, unless the message has no route', () => 
   expect(handler.mock.calls).toEqual([['/withdrawals/1', 'notification-1']])
 })
 
-test('shows a banner for a message that arrives in the foreground', async () => {
+it('shows a banner for a message that arrives in the foreground', async () => {
   const handler = jest.fn()
   const { notification } = createResponse(MESSAGE_DATA)
   devicePushService.onReceive(handler)
@@ -75,7 +75,7 @@ test('shows a banner for a message that arrives in the foreground', async () => 
   expect(handler).toHaveBeenCalledTimes(1)
 })
 
-test('removes the delivered notifications and the token', async () => {
+it('removes the delivered notifications and the token', async () => {
   await devicePushService.unregister()
   expect(native.dismissAllNotificationsAsync).toHaveBeenCalled()
   expect(native.unregisterForNotificationsAsync).toHaveBeenCalled()

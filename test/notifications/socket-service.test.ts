@@ -45,7 +45,7 @@ it('doubles the delay up to 30 s after refusals that are not about the session',
   expect(socket.connect).toHaveBeenCalledTimes(7)
 })
 
-it('tells a reconnection from the first connection', () => {
+it('distinguishes a reconnection from the first connection', () => {
   for (const name of ['connect', 'disconnect', 'connect']) emitEvent(name)
   expect(callbacks.onConnect.mock.calls).toEqual([[true], [false]])
 })
