@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native'
 import { useEffect, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
@@ -18,22 +19,24 @@ export function Galleries({ services }: Props) {
   useEffect(() => void loadFonts(), [])
   return (
     <AppProviders services={services}>
-      <SafeAreaView className="flex-1 gap-3 bg-background">
-        <View className="px-4">
-          <Tabs
-            options={TIERS.map((value) => ({ value, label: value }))}
-            value={tier}
-            onChange={setTier}
-          />
-        </View>
-        {tier === 'Sections' ? (
-          <SectionsGallery />
-        ) : (
-          <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
-            {tier === 'Primitives' ? <PrimitivesGallery /> : <FeaturesGallery />}
-          </ScrollView>
-        )}
-      </SafeAreaView>
+      <NavigationContainer>
+        <SafeAreaView className="flex-1 gap-3 bg-background">
+          <View className="px-4">
+            <Tabs
+              options={TIERS.map((value) => ({ value, label: value }))}
+              value={tier}
+              onChange={setTier}
+            />
+          </View>
+          {tier === 'Sections' ? (
+            <SectionsGallery />
+          ) : (
+            <ScrollView contentContainerClassName="gap-3 px-4 pb-4">
+              {tier === 'Primitives' ? <PrimitivesGallery /> : <FeaturesGallery />}
+            </ScrollView>
+          )}
+        </SafeAreaView>
+      </NavigationContainer>
     </AppProviders>
   )
 }

@@ -4,6 +4,7 @@ import { queryClient } from '@/api/query-client'
 import * as fieldModule from '@/components/primitives/Field'
 import * as textModule from '@/components/primitives/Text'
 import * as frameModule from '@/components/sections/ScreenFrame'
+import { navigateTo } from '@/navigation/navigate'
 import { createTestApi, pressButton, renderApp } from '../support/render-app'
 
 afterEach(() => jest.restoreAllMocks())
@@ -47,7 +48,7 @@ test('a PIN key renders the cells, and neither the keypad nor the screen', async
   expect(renderText.mock.calls.map(([props]) => props.children).filter(Boolean)).toEqual([])
 })
 
-async function countMountedRows(itemCount: number): Promise<number> {
+async function openCreatorList(itemCount: number): Promise<void> {
   const items = Array.from({ length: itemCount }, (_, index): CreatorListItem => ({
     id: `creator-${index}`,
     handle: `creator_${index}`,
@@ -59,6 +60,10 @@ async function countMountedRows(itemCount: number): Promise<number> {
   }))
   await openScreen('/creators', createTestApi().on('get', '/creators', { items, nextCursor: null }))
   await screen.findByText('@creator_12')
+}
+
+async function countMountedRows(itemCount: number): Promise<number> {
+  await openCreatorList(itemCount)
   const rowCount = screen.getAllByText(/^@creator_/).length
   screen.unmount()
   return rowCount
@@ -68,4 +73,15 @@ test('a list of 25,000 items mounts no more rows than one of 200', async () => {
   const baselineRowCount = await countMountedRows(200)
   expect(baselineRowCount).toBeLessThan(50)
   expect(await countMountedRows(25_000)).toBeLessThanOrEqual(baselineRowCount)
+})
+
+test('leaving a list renders none of its rows', async () => {
+  const renderText = jest.spyOn(textModule, 'Text')
+  await openCreatorList(20)
+  await act(async () => {})
+  renderText.mockClear()
+
+  await act(async () => navigateTo('Settings'))
+
+  expect(renderText.mock.calls.map(([props]) => props.children)).not.toContain('@creator_0')
 })

@@ -93,6 +93,16 @@ test('a timeout shows a retry toast', async () => {
   expect(await screen.findByText('The server is taking too long to answer.')).toBeOnTheScreen()
 })
 
+test('a layout event of a row that a refetch removed is ignored', async () => {
+  const api = await openAuditLog()
+  const [cell] = screen.root.findAll(({ type, props }) => type === 'View' && props.index === 0)
+  const { onLayout } = cell.props
+  api.on('get', '/audit-entries', { items: [], nextCursor: null })
+  await act(() => invalidateQueries('/audit-entries'))
+  await screen.findByText('Nothing recorded yet')
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 64 } } })).not.toThrow()
+})
+
 test('a screen that throws is replaced by the crash screen', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {})
   await renderApp({

@@ -8,6 +8,8 @@ import { SectionLabel } from '@/components/primitives/SectionLabel'
 import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { Spinner } from '@/components/primitives/Spinner'
 import type { ListQuery } from '@/hooks/useApiQuery'
+import { FocusedUpdates } from './FocusedUpdates'
+import { ListCell } from './ListCell'
 import { useRefreshControl } from './useRefreshControl'
 
 type Props<Item> = {
@@ -90,30 +92,33 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={renderEntry}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      // The default would keep the old first row in view and hide a new one above it.
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
-      ListEmptyComponent={
-        <View className="px-4">
-          <QueryContent query={query} skeleton={skeleton}>
-            {() => empty}
-          </QueryContent>
-        </View>
-      }
-      ListFooterComponent={
-        <View style={{ paddingBottom: insets.bottom + 16 }}>
-          {query.isFetchingNextPage && <Spinner />}
-        </View>
-      }
-    />
+    <FocusedUpdates>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={renderEntry}
+        CellRendererComponent={ListCell}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        // The default would keep the old first row in view and hide a new one above it.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header ? <View className="gap-3 px-4 pb-3">{header}</View> : null}
+        ListEmptyComponent={
+          <View className="px-4">
+            <QueryContent query={query} skeleton={skeleton}>
+              {() => empty}
+            </QueryContent>
+          </View>
+        }
+        ListFooterComponent={
+          <View style={{ paddingBottom: insets.bottom + 16 }}>
+            {query.isFetchingNextPage && <Spinner />}
+          </View>
+        }
+      />
+    </FocusedUpdates>
   )
 }
