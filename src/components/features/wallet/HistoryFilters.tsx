@@ -7,7 +7,8 @@ import type { ChoiceProps } from '@/components/primitives/option'
 import { Select } from '@/components/primitives/Select'
 import { Text } from '@/components/primitives/Text'
 import { useOwner } from '@/hooks/account'
-import { formatMonth, shiftMonth } from '@/lib/dates'
+import { formatMonth } from '@/lib/dates'
+import { listRecentMonths } from '@/lib/months'
 
 const TYPES = [
   'topup',
@@ -53,9 +54,7 @@ type Props = { filters: TransactionFilters; onChange: (filters: TransactionFilte
 export function HistoryFilters({ filters, onChange }: Props) {
   const { t } = useTranslation()
   const { currentMonth } = useOwner().agency
-  const recentMonths = Array.from({ length: MONTH_COUNT }, (_, index) =>
-    shiftMonth(currentMonth, -index),
-  )
+  const recentMonths = listRecentMonths(currentMonth, MONTH_COUNT)
   const months = [...new Set([...recentMonths, filters.month ?? currentMonth])]
   return (
     <View className="-mb-3">

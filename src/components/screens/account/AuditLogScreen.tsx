@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { AuditEntryRow } from '@/components/features/account/AuditEntryRow'
 import { EmptyState } from '@/components/primitives/EmptyState'
+import { RowsSkeleton } from '@/components/primitives/Skeleton'
 import { PagedList } from '@/components/sections/PagedList'
 import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { useAuditEntries } from '@/hooks/account'
@@ -16,6 +17,7 @@ export function AuditLogScreen() {
         getKey={(entry) => String(entry.id)}
         getSectionLabel={(entry) => formatDayLabel(entry.createdAt)}
         renderItem={(entry) => <AuditEntryRow entry={entry} />}
+        skeleton={<RowsSkeleton hasAvatar={false} />}
         empty={
           <EmptyState
             icon="list"

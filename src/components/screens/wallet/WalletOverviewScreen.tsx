@@ -14,15 +14,14 @@ import { ScreenFrame } from '@/components/sections/ScreenFrame'
 import { usePrivateAmounts } from '@/hooks/usePrivateAmounts'
 import { useTransactionHistory, useWalletSummary } from '@/hooks/wallet'
 import { formatDayLabel } from '@/lib/dates'
+import { parseMonthParam } from '@/lib/months'
 import type { ScreenProps } from '@/navigation/types'
-
-const MONTH_PATTERN = /^20\d\d-(0[1-9]|1[0-2])$/
 
 export function WalletOverviewScreen({ route, navigation }: ScreenProps<'Wallet'>) {
   const { t } = useTranslation()
   const formatAmount = usePrivateAmounts()
   // The month is a route parameter, so that another screen can open the history of one.
-  const month = route.params?.month?.match(MONTH_PATTERN)?.[0]
+  const month = parseMonthParam(route.params?.month)
   const [otherFilters, setOtherFilters] = useState<TransactionFilters>({})
   const filters = { ...otherFilters, month }
   const summary = useWalletSummary()
