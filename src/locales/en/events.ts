@@ -27,6 +27,7 @@ export const eventsTexts = {
   noActivity: 'Creators appear here as soon as they go live.',
   noParticipants: 'No creator scored during this event.',
   prizes: 'Prizes',
+  prizeRank: 'Rank {{rank}}',
   topPrize: 'Top prize',
   prizeCount_one: '{{count}} prize',
   prizeCount_other: '{{count}} prizes',

@@ -29,6 +29,7 @@ export const eventsTexts: typeof english = {
   noActivity: 'Kreator muncul di sini begitu mereka mulai live.',
   noParticipants: 'Tidak ada kreator yang meraih nilai selama event ini.',
   prizes: 'Hadiah',
+  prizeRank: 'Juara {{rank}}',
   topPrize: 'Hadiah utama',
   prizeCount_one: '{{count}} hadiah',
   prizeCount_other: '{{count}} hadiah',

@@ -18,8 +18,13 @@ type Props<Quote> = {
 function QuotePlaceholder({ hasError }: { hasError: boolean }) {
   const { t } = useTranslation()
   const isOffline = useIsOffline()
-  if (isOffline) return <Text color="textSecondary">{t('common.offline.description')}</Text>
-  if (hasError) return <Text color="textSecondary">{t('common.loadFailed')}</Text>
+  if (isOffline || hasError) {
+    return (
+      <Text color="textSecondary" className="pt-1">
+        {t(isOffline ? 'common.offline.description' : 'common.loadFailed')}
+      </Text>
+    )
+  }
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3 pt-2">
       <Skeleton className="h-4" />

@@ -18,7 +18,7 @@ export function QuoteNotice({ query: { data, error, refetch } }: Props) {
     <Notice
       tone="accent"
       message={describeError(error)}
-      action={toApiError(error).isRefusal ? undefined : retryAction}
+      action={toApiError(error).code === 'amount_too_large' ? undefined : retryAction}
     />
   )
 }

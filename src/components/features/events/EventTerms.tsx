@@ -15,7 +15,7 @@ export function EventTerms({ event }: Props) {
       <SectionLabel label={t('events.prizes')} />
       <Card>
         {event.prizes.map(({ rank, prize }) => (
-          <ValueRow key={rank} label={t('events.rank', { rank })} value={prize} />
+          <ValueRow key={rank} label={t('events.prizeRank', { rank })} value={prize} />
         ))}
       </Card>
       <SectionLabel label={t('events.rules')} />

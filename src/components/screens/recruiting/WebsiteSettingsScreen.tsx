@@ -56,7 +56,7 @@ export function WebsiteSettingsScreen() {
         skeleton={
           <>
             <FormSkeleton fieldCount={1} />
-            <RowsSkeleton rowCount={SWITCH_NAMES.length} />
+            <RowsSkeleton rowCount={SWITCH_NAMES.length} hasAvatar={false} />
           </>
         }
       >
