@@ -14,7 +14,7 @@ export function ValueRow({ label, value, color, isTotal }: Props) {
         <Text variant={variant} color={isTotal ? 'text' : 'textSecondary'} className="flex-1">
           {label}
         </Text>
-        <Text variant={variant} color={color} className="max-w-[68%] text-right">
+        <Text variant={variant} color={color} className="max-w-[68%] shrink-0 text-right">
           {value}
         </Text>
       </View>
