@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises'
 /** The number of rows that one statement reads or writes. */
 export const CHUNK_SIZE = 2000
 /** Smaller, because another request waits for one such chunk at each of its I/O steps. */
-const SYNCHRONOUS_CHUNK_SIZE = 500
+const SYNCHRONOUS_CHUNK_SIZE = 250
 
 export function splitIntoChunks<Item>(items: Item[], chunkSize = CHUNK_SIZE): Item[][] {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>

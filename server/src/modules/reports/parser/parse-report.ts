@@ -1,8 +1,9 @@
 import { ApiError } from '../../../http/errors.js'
+import { mapInChunks } from '../../../lib/chunks.js'
 import { getWorkerUrl, WorkerPool } from '../../../lib/worker-pool.js'
 import { fileErrors } from './file-errors.js'
 import { WORKER_LIMITS } from './limits.js'
-import type { ParsedReport, ParseRequest } from './types.js'
+import type { ParsedReport, ParsedRow, ParseRequest } from './types.js'
 import type { WorkerResponse } from './worker.js'
 
 type ReportParser = {
@@ -18,16 +19,19 @@ export function createReportParser(limits: typeof WORKER_LIMITS): ReportParser {
     timeout: () => fileErrors.timeout(limits.timeoutMs / 1_000),
     outOfMemory: () => fileErrors.outOfMemory(limits.maxHeapMegabytes),
   }
-  const pool = new WorkerPool<ParseRequest, string>({
+  const pool = new WorkerPool<ParseRequest, WorkerResponse>({
     ...limits,
     url: getWorkerUrl(import.meta.url),
     createError: (cause) => errorFactories[cause](),
   })
   async function parseReport(request: ParseRequest): Promise<ParsedReport> {
-    const response = JSON.parse(await pool.runTask(request)) as WorkerResponse
-    if ('report' in response) return response.report
-    const { status, code, message, details } = response.error
-    throw new ApiError(status, code, message, details)
+    const response = await pool.runTask(request)
+    if ('error' in response) {
+      const { status, code, message, details } = response.error
+      throw new ApiError(status, code, message, details)
+    }
+    const rows = await mapInChunks(response.rowTexts, (text): ParsedRow => JSON.parse(text))
+    return { ...response.layout, rows }
   }
   return { parseReport, startParserWorker: () => pool.startWorker() }
 }
