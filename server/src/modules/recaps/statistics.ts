@@ -10,8 +10,8 @@ import { creatorMonths } from './tables.js'
 export const updateStatisticsJob = defineJob({
   name: 'update_recap_statistics',
   async run({ db }) {
-    await db.execute(
-      sql`analyze ${creatorMonths} (agency_id, month), ${creators} (agency_id, status)`,
-    )
+    await db.execute(sql`analyze ${creatorMonths} (agency_id, month), ${creators}`)
+    // Every search reads the index's list of newly added creators until that list is merged.
+    await db.execute(sql`select gin_clean_pending_list('creators_search_index')`)
   },
 })
