@@ -46,16 +46,25 @@ async function rebuildCounts(
   return counts
 }
 
-/** Only the first call after an invalidation, or in a new month, counts the creators. */
+/** Returns `stored`, or counts again if it was invalidated or is from an earlier month. */
+export async function ensureCurrentCounts(
+  context: Context,
+  agencyId: string,
+  timeZone: string,
+  stored: CreatorCounts | null,
+): Promise<CreatorCounts> {
+  const monthStart = getMonthStart(getMonth(context.clock.now(), timeZone), timeZone)
+  if (stored?.monthStart.getTime() === monthStart.getTime()) return stored
+  return runInTransaction(context, (context) => rebuildCounts(context, agencyId, monthStart))
+}
+
 export async function getCreatorCounts(
   context: Context,
   agencyId: string,
   timeZone: string,
 ): Promise<CreatorCounts> {
-  const monthStart = getMonthStart(getMonth(context.clock.now(), timeZone), timeZone)
-  const [stored] = await storedCountsQuery(context.db).execute({ agencyId })
-  if (stored?.monthStart.getTime() === monthStart.getTime()) return stored
-  return runInTransaction(context, (context) => rebuildCounts(context, agencyId, monthStart))
+  const [stored = null] = await storedCountsQuery(context.db).execute({ agencyId })
+  return ensureCurrentCounts(context, agencyId, timeZone, stored)
 }
 
 /**

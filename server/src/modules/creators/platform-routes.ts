@@ -26,8 +26,10 @@ const getProfile = definePlatformRoute({
   summary: "Get a creator's status, UGC flag and available net",
   params: idParams,
   response: creatorProfileOutput,
-  handle: async (context, { params }) =>
-    getCreatorProfile(context, await getCreatorOfAnyAgency(context, params.id)),
+  async handle(context, { params }) {
+    const { agencyId } = await getCreatorOfAnyAgency(context, params.id)
+    return getCreatorProfile(context, agencyId, params.id)
+  },
 })
 
 const getMonths = definePlatformRoute({

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Context } from '../../context.js'
 import { definePreparedQuery } from '../../db/prepared-query.js'
+import { requireRow } from '../../http/errors.js'
 import { createKeyset, type Page, type PageQuery } from '../../http/pagination.js'
 import { maxAmount } from '../../lib/money.js'
 import type { creatorMonthOutput } from '../recaps/schemas.js'
@@ -9,33 +10,30 @@ import { recapStateColumns } from '../recaps/summaries.js'
 import { creatorMonths, recaps } from '../recaps/tables.js'
 import { getAvailableNet } from '../withdrawals/available-net.js'
 import type { creatorProfileOutput } from './schemas.js'
-import { creatorAliases, type Creator } from './tables.js'
+import { creatorAliases, creators, type Creator } from './tables.js'
 
-const aliasesQuery = definePreparedQuery('creator_aliases', (db) =>
-  db
+const profileQuery = definePreparedQuery('creator_profile', (db) => {
+  const agencyId = sql.placeholder('agencyId')
+  const id = sql.placeholder('id')
+  const aliasHandles = db
     .select({ handle: creatorAliases.handle })
     .from(creatorAliases)
-    .where(
-      and(
-        eq(creatorAliases.agencyId, sql.placeholder('agencyId')),
-        eq(creatorAliases.creatorId, sql.placeholder('id')),
-      ),
-    )
-    .orderBy(creatorAliases.handle),
-)
+    .where(and(eq(creatorAliases.agencyId, agencyId), eq(creatorAliases.creatorId, id)))
+    .orderBy(creatorAliases.handle)
+  return db
+    .select({ ...getTableColumns(creators), aliases: sql<string[]>`array${aliasHandles}` })
+    .from(creators)
+    .where(and(eq(creators.agencyId, agencyId), eq(creators.id, id)))
+})
 
 export async function getCreatorProfile(
   context: Context,
-  creator: Creator,
+  agencyId: string,
+  id: string,
 ): Promise<z.input<typeof creatorProfileOutput>> {
-  const availableNetIdr = await getAvailableNet(context, creator.id)
-  const aliases = await aliasesQuery(context.db).execute(creator)
-  return {
-    ...creator,
-    aliases: aliases.map((alias) => alias.handle),
-    availableNetIdr,
-    overpaidIdr: maxAmount(0n, -availableNetIdr),
-  }
+  const creator = requireRow(await profileQuery(context.db).execute({ agencyId, id }), 'creator')
+  const availableNetIdr = await getAvailableNet(context, id)
+  return { ...creator, availableNetIdr, overpaidIdr: maxAmount(0n, -availableNetIdr) }
 }
 
 export async function listCreatorMonths(

@@ -37,8 +37,7 @@ const getProfile = defineOwnerRoute({
   summary: "Get a creator's profile and available net",
   params: idParams,
   response: creatorProfileOutput,
-  handle: async (context, { session, params }) =>
-    getCreatorProfile(context, await getCreator(context, session.agencyId, params.id)),
+  handle: (context, { session, params }) => getCreatorProfile(context, session.agencyId, params.id),
 })
 
 const patchCreator = defineOwnerRoute({

@@ -6,7 +6,8 @@ import { getFirstRow } from '../../db/rows.js'
 import { shiftMonth } from '../../lib/months.js'
 import type { Session } from '../auth/sessions.js'
 import { levelTables } from '../bonus-levels/tables.js'
-import { getCreatorCounts } from '../creators/counts.js'
+import { ensureCurrentCounts } from '../creators/counts.js'
+import { creatorCounts } from '../creators/tables.js'
 import { listMonthlyFigures, type MonthlyFigures } from '../recaps/displayed-recap.js'
 import { findMissingReportMonth } from '../reports/reminder.js'
 import { wallets } from '../wallet/tables.js'
@@ -19,9 +20,11 @@ const agencyStateQuery = definePreparedQuery('home_agency_state', (db) =>
     .select({
       balanceIdr: wallets.balanceIdr,
       hasBonusLevels: sql<boolean>`coalesce(jsonb_array_length(${levelTables.levels}), 0) > 0`,
+      storedCounts: creatorCounts,
     })
     .from(wallets)
     .leftJoin(levelTables, eq(levelTables.agencyId, wallets.agencyId))
+    .leftJoin(creatorCounts, eq(creatorCounts.agencyId, wallets.agencyId))
     .where(eq(wallets.agencyId, sql.placeholder('agencyId'))),
 )
 
@@ -37,17 +40,19 @@ export async function getHomeSummary(
   context: Context,
   { agencyId, timeZone }: Session,
 ): Promise<z.input<typeof homeOutput>> {
-  const [stateRows, allMonths, creatorCounts] = await Promise.all([
+  const [stateRows, allMonths] = await Promise.all([
     agencyStateQuery(context.db).execute({ agencyId }),
     listMonthlyFigures(context, agencyId, timeZone),
-    getCreatorCounts(context, agencyId, timeZone),
   ])
+  const { balanceIdr, hasBonusLevels, storedCounts } = getFirstRow(stateRows)
+  const counts = await ensureCurrentCounts(context, agencyId, timeZone, storedCounts)
   return {
-    ...getFirstRow(stateRows),
+    balanceIdr,
+    hasBonusLevels,
     month: allMonths[0]?.month ?? null,
     months: selectChartMonths(allMonths),
-    creatorCount: creatorCounts.active + creatorCounts.inactive,
-    joinedCreatorCount: creatorCounts.joinedThisMonth,
+    creatorCount: counts.active + counts.inactive,
+    joinedCreatorCount: counts.joinedThisMonth,
     missingReportMonth: findMissingReportMonth(allMonths, context.clock.now(), timeZone),
   }
 }
