@@ -48,7 +48,7 @@ test('1,000 approvals with retries are each paid and announced once', async () =
   const retryCount = await runWhileKilling((retry) =>
     runConcurrently(ids.length, 8, async (index) => {
       const path = `/withdrawals/${ids[index]}/approve`
-      const headers = await retry((owner) => owner.authorise('POST', path, {}))
+      const headers = await retry((owner) => owner.authoriseRequest('POST', path, {}))
       await retry((owner) => owner.call('POST', path, {}, headers))
     }),
   )

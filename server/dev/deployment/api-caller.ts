@@ -46,7 +46,11 @@ export class ApiCaller {
     return result
   }
 
-  async authorise(method: string, path: string, body: object): Promise<Record<string, string>> {
+  async authoriseRequest(
+    method: string,
+    path: string,
+    body: object,
+  ): Promise<Record<string, string>> {
     const { pinToken } = await this.call('POST', '/pin/verify', {
       pin: TEST_LOGINS.pin,
       request: { method, path, body },
@@ -55,7 +59,7 @@ export class ApiCaller {
   }
 
   async callWithPin(method: string, path: string, body: object = {}): Promise<Json> {
-    return this.call(method, path, body, await this.authorise(method, path, body))
+    return this.call(method, path, body, await this.authoriseRequest(method, path, body))
   }
 
   upload(
