@@ -16,19 +16,19 @@ export function HistoryRow({ transaction }: Props) {
   const { id, type, status, amountIdr, label, createdAt } = transaction
   const { icon, tone, amountColor, format } = getTransactionAppearance(transaction)
   const title = t(`wallet.types.${type}`)
-  const description = [label, formatTime(createdAt)].filter(Boolean).join(' · ')
+  const time = formatTime(createdAt)
   const value = formatAmount(amountIdr, format)
   const statusLabel = status === 'success' ? undefined : t(`wallet.statuses.${status}`)
   return (
     <ListRow
       leading={<Avatar icon={icon} tone={tone} />}
       title={title}
-      description={description}
-      descriptionLineCount={1}
+      description={label || time}
       value={value}
       valueColor={amountColor}
+      valueCaption={label ? time : undefined}
       trailing={statusLabel ? <Badge label={statusLabel} tone={tone} /> : undefined}
-      accessibilityLabel={[title, description, value, statusLabel].filter(Boolean).join(', ')}
+      accessibilityLabel={[title, label, time, value, statusLabel].filter(Boolean).join(', ')}
       onPress={() => navigateTo('TransactionDetail', { id })}
     />
   )
