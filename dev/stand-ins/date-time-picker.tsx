@@ -1,25 +1,25 @@
 import { format } from 'date-fns/format'
 import { useContext } from 'react'
+import { View } from 'react-native'
+import { Text } from '@/components/primitives/Text'
+import { formatDateTime } from '@/lib/dates'
 import type { DateTimePickerProps } from '@/services/date-time-picker'
-import { ColorSchemeContext, tokens, useColors } from '@/tokens/theme'
+import { ColorSchemeContext } from '@/tokens/theme'
 
+/** Shows the value as Android does, under a transparent input that opens the browser's picker. */
 export function PreviewDateTimePicker({ label, value, onChange }: DateTimePickerProps) {
-  const { font, size } = tokens.typography.body
-  const style = {
-    flex: 1,
-    minWidth: 0,
-    height: 44,
-    border: 0,
-    background: 'none',
-    font: `${size}px ${font}`,
-  }
+  const colorScheme = useContext(ColorSchemeContext)
   return (
-    <input
-      type="datetime-local"
-      aria-label={label}
-      value={format(value, "yyyy-MM-dd'T'HH:mm")}
-      onChange={({ target }) => target.value && onChange(new Date(target.value))}
-      style={{ ...style, color: useColors().text, colorScheme: useContext(ColorSchemeContext) }}
-    />
+    <View className="min-h-touch flex-1 justify-center">
+      <Text>{formatDateTime(value)}</Text>
+      <input
+        type="datetime-local"
+        aria-label={label}
+        value={format(value, "yyyy-MM-dd'T'HH:mm")}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={({ target }) => target.value && onChange(new Date(target.value))}
+        style={{ position: 'absolute', width: '100%', height: '100%', opacity: 0, colorScheme }}
+      />
+    </View>
   )
 }
