@@ -105,6 +105,7 @@ export const reportsTexts = {
     description:
       'Choose the column of {{fileName}} for each field. Files with the same headers will use your choice.',
     missing: 'No column was recognised for: {{missingNames}}.',
+    conditional: '{{field}} · if a level uses them',
     optional: '{{field}} · optional',
     choose: 'Choose a column',
     notUsed: 'Not in this file',

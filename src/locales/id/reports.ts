@@ -107,6 +107,7 @@ export const reportsTexts: typeof english = {
     description:
       'Pilih kolom {{fileName}} untuk tiap data. File dengan judul kolom yang sama akan memakai pilihan ini.',
     missing: 'Kolom belum dikenali untuk: {{missingNames}}.',
+    conditional: '{{field}} · jika dipakai level',
     optional: '{{field}} · opsional',
     choose: 'Pilih kolom',
     notUsed: 'Tidak ada di file ini',

@@ -22,10 +22,12 @@ export function ColumnField({ report, field, isRequired, columnIndex, error, onC
     label: header || t('reports.mapping.unnamedColumn', { number: index + 1 }),
   }))
   const emptyLabel = t(isRequired ? 'reports.mapping.choose' : 'reports.mapping.notUsed')
+  const optionalKey =
+    field === 'validDays' ? 'reports.mapping.conditional' : 'reports.mapping.optional'
   const sampleValue = report.sampleValues[columnIndex ?? -1]
   return (
     <SelectField
-      label={isRequired ? fieldName : t('reports.mapping.optional', { field: fieldName })}
+      label={isRequired ? fieldName : t(optionalKey, { field: fieldName })}
       options={[{ value: NO_COLUMN, label: emptyLabel }, ...columnOptions]}
       value={String(columnIndex ?? NO_COLUMN)}
       onChange={(value) => onChange(value === NO_COLUMN ? null : Number(value))}
