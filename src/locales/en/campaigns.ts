@@ -129,8 +129,6 @@ export const campaignsTexts = {
     rejectDescription_other: 'Each creator will see your reason.',
     rejected_one: 'Submission rejected.',
     rejected_other: '{{count}} submissions rejected.',
-    reason: 'Reason',
-    commonReasons: 'Common reasons',
     presets: {
       offBrief: "Doesn't follow the brief",
       brokenLink: "The link doesn't open",

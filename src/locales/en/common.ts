@@ -47,6 +47,8 @@ export const commonTexts = {
     keep: 'Keep editing',
     confirm: 'Discard',
   },
+  reason: 'Reason',
+  commonReasons: 'Common reasons',
   crash: {
     title: 'Something went wrong',
     description: 'This screen could not be shown. Your data is safe on the server.',

@@ -3,7 +3,6 @@ export const withdrawalsTexts = {
   approveFor: 'Approve {{amountIdr, rupiah}} for {{displayName}}',
   reject: 'Reject',
   rejectFor: 'Reject {{amountIdr, rupiah}} for {{displayName}}',
-  reason: 'Reason',
   bonusOf: 'Bonus · {{month, month}}',
   platformAccount: 'the account the platform holds',
   pendingShortfall: 'You need {{shortfallIdr, rupiah}} more to approve all of these.',
@@ -43,7 +42,6 @@ export const withdrawalsTexts = {
   rejection: {
     title: 'Reject withdrawal',
     description: '{{displayName}} asked for {{amountIdr, rupiah}} and will see your reason.',
-    commonReasons: 'Common reasons',
     reasons: {
       amount: 'More than is available',
       account: 'Wrong bank account',

@@ -132,8 +132,6 @@ export const campaignsTexts: typeof english = {
     rejectDescription_other: 'Kreator akan melihat alasan Anda.',
     rejected_one: 'Kiriman ditolak.',
     rejected_other: '{{count}} kiriman ditolak.',
-    reason: 'Alasan',
-    commonReasons: 'Alasan umum',
     presets: {
       offBrief: 'Tidak sesuai arahan',
       brokenLink: 'Tautan tidak bisa dibuka',

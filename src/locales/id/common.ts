@@ -49,6 +49,8 @@ export const commonTexts: typeof english = {
     keep: 'Lanjut mengisi',
     confirm: 'Buang',
   },
+  reason: 'Alasan',
+  commonReasons: 'Alasan umum',
   crash: {
     title: 'Terjadi kesalahan',
     description: 'Layar ini tidak dapat ditampilkan. Data Anda aman di server.',

@@ -5,7 +5,6 @@ export const withdrawalsTexts: typeof english = {
   approveFor: 'Setujui {{amountIdr, rupiah}} untuk {{displayName}}',
   reject: 'Tolak',
   rejectFor: 'Tolak {{amountIdr, rupiah}} untuk {{displayName}}',
-  reason: 'Alasan',
   bonusOf: 'Bonus · {{month, month}}',
   platformAccount: 'rekening yang terdaftar di platform',
   pendingShortfall: 'Saldo kurang {{shortfallIdr, rupiah}} untuk menyetujui semuanya.',
@@ -45,7 +44,6 @@ export const withdrawalsTexts: typeof english = {
   rejection: {
     title: 'Tolak penarikan',
     description: '{{displayName}} meminta {{amountIdr, rupiah}} dan akan melihat alasan Anda.',
-    commonReasons: 'Alasan umum',
     reasons: {
       amount: 'Melebihi yang tersedia',
       account: 'Rekening salah',

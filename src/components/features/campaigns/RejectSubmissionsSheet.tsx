@@ -1,11 +1,10 @@
-import { useForm, Watch } from 'react-hook-form'
+import { useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod/v3'
 import type { Submission } from '@/api/campaigns'
 import inputLimits from '@/api/input-limits.json'
-import { FormTextField } from '@/components/features/common/FormFields'
+import { ReasonField } from '@/components/features/common/ReasonField'
 import { WriteSheet } from '@/components/features/common/WriteSheet'
-import { ChipGroup } from '@/components/primitives/ChipGroup'
 import { useRejectSubmissions } from '@/hooks/submissions'
 import { createResolver } from '@/lib/form-resolver'
 import { createTextRule } from '@/lib/validation'
@@ -21,7 +20,7 @@ type Props = { batch: Submission[]; onClose: () => void }
 export function RejectSubmissionsSheet({ batch, onClose }: Props) {
   const { t } = useTranslation()
   const reject = useRejectSubmissions(onClose)
-  const { control, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: createResolver(rejectionSchema),
     defaultValues: { reason: '' },
   })
@@ -38,28 +37,9 @@ export function RejectSubmissionsSheet({ batch, onClose }: Props) {
       onClose={onClose}
       write={reject}
       submitLabel={t('campaigns.review.reject')}
-      onSubmit={handleSubmit((values) => reject.submit({ ...values, submissionIds }))}
+      onSubmit={form.handleSubmit((values) => reject.submit({ ...values, submissionIds }))}
     >
-      <Watch
-        control={control}
-        name="reason"
-        compute={(reason) => (presets.includes(reason) ? reason : '')}
-        render={(selectedPreset) => (
-          <ChipGroup
-            label={t('campaigns.review.commonReasons')}
-            layout="wrap"
-            options={presets.map((preset) => ({ value: preset, label: preset }))}
-            value={selectedPreset}
-            onChange={(preset) => setValue('reason', preset, { shouldValidate: true })}
-          />
-        )}
-      />
-      <FormTextField
-        control={control}
-        name="reason"
-        label={t('campaigns.review.reason')}
-        multiline
-      />
+      <ReasonField form={form} presets={presets} />
     </WriteSheet>
   )
 }
