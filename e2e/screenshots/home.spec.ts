@@ -27,3 +27,12 @@ test('home-long', async ({ app, page, backend }) => {
   await app.openAs(account)
   await saveScreenshot(page, 'home-long')
 })
+
+test('crash', async ({ app, page, backend, demoOwner }) => {
+  await page.route(`${backend.addresses.apiUrl}/home`, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { month: '2026-12', months: null } }),
+  )
+  await app.openAs(demoOwner)
+  await app.getButton('Restart Sanggar').waitFor()
+  await saveScreenshot(page, 'crash')
+})
