@@ -95,7 +95,7 @@ export function createOpenApiDocument(modules: ServerModule[]): object {
   ])
   return {
     openapi: '3.1.0',
-    info: { title: 'Sanggar API', version: '1.0.0' },
+    info: { title: 'Sanggar API', version: '1.1.0' },
     paths,
     webhooks: Object.fromEntries(
       webhooks.map((webhook) => [webhook.type, describeWebhook(webhook)]),
