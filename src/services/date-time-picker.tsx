@@ -2,6 +2,7 @@ import NativePicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import type { ComponentType } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
+import { Icon } from '@/components/primitives/Icon'
 import { Pressable } from '@/components/primitives/Pressable'
 import { Text } from '@/components/primitives/Text'
 import { formatDateTime } from '@/lib/dates'
@@ -53,9 +54,10 @@ function AndroidPicker({ label, value, minimumDate, onChange }: DateTimePickerPr
     <Pressable
       label={`${label}, ${formatDateTime(value)}`}
       onPress={pickDate}
-      className="min-h-touch flex-1 justify-center"
+      className="min-h-touch flex-1 flex-row items-center justify-between"
     >
       <Text>{formatDateTime(value)}</Text>
+      <Icon name="calendar" />
     </Pressable>
   )
 }
