@@ -157,6 +157,13 @@ test('of two concurrent deductions for one violation, the second is refused', as
   ])
 })
 
+test('a reversal that races behind a cut does not free the bonus for it', async () => {
+  const { id } = (await agency.cutBonus(BONUS_IDR)).body
+  const operations = [await prepareCut(1), await prepareReversal(id)]
+  const responses = await runContended(server, agency.id, operations)
+  expect(responses.map(getOutcome)).toEqual(['deduction_exceeds_bonus', 'ok'])
+})
+
 test('a cut that races behind a reversal may use the restored bonus', async () => {
   const { id } = (await agency.cutBonus(BONUS_IDR)).body
   expect(await raceOperations(prepareReversal(id), prepareCut(1))).toEqual(['ok', 'ok'])
